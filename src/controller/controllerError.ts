@@ -1,0 +1,36 @@
+export type ControllerErrorCode =
+  // The phone's Bluetooth adapter
+  | 'BLUETOOTH_UNSUPPORTED'
+  | 'PERMISSION_DENIED'
+  | 'BLUETOOTH_OFF'
+  | 'LOCATION_OFF'
+  | 'SCAN_FAILED'
+  // The connection
+  | 'CONNECTION_FAILED'
+  | 'STALE_PAIRING'
+  | 'HANDSHAKE_FAILED'
+  | 'DISCONNECTED'
+  | 'TIMEOUT'
+  | 'CANCELLED'
+  // Refusals by the controller
+  | 'MACHINE_RUNNING'
+  | 'REVISION_MISMATCH'
+  | 'STAGING_MISMATCH'
+  | 'REQUEST_REJECTED'
+  // Replies that fail a check
+  | 'INVALID_RESPONSE'
+  | 'VERIFICATION_FAILED';
+
+export class ControllerError extends Error {
+  readonly code: ControllerErrorCode;
+
+  constructor(code: ControllerErrorCode, message: string) {
+    super(message);
+    this.name = 'ControllerError';
+    this.code = code;
+  }
+}
+
+export function hasErrorCode(error: unknown, code: ControllerErrorCode): boolean {
+  return error instanceof ControllerError && error.code === code;
+}

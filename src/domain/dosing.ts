@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { RANGES } from './limits';
+import { createIntegerSchema, createUniqueArraySchema } from './schemaBuilders';
+
+export const DOSING_MODES = ['parallel', 'series'] as const;
+export type DosingMode = (typeof DOSING_MODES)[number];
+
+const doseStepSchema = z.object({
+  channel: createIntegerSchema(RANGES.channel),
+  order: createIntegerSchema(RANGES.channel),
+  durationSec: createIntegerSchema(RANGES.durationSec),
+  enabled: z.boolean(),
+});
+export type DoseStep = z.infer<typeof doseStepSchema>;
+
+/** A channel that is absent from `steps` is off. */
+export const dosingSchema = z.object({
+  mode: z.enum(DOSING_MODES),
+  parallelSec: createIntegerSchema(RANGES.parallelSec),
+  steps: createUniqueArraySchema(doseStepSchema, 'channel'),
+});
+export type Dosing = z.infer<typeof dosingSchema>;
+
+/** The interval in which one channel's output is on, measured from the start of the bath. */
+export type DoseInterval = { channel: number; startSec: number; durationSec: number };
+
+export const NO_DOSING: Dosing = { mode: 'parallel', parallelSec: 0, steps: [] };
+
+/** Returns the enabled steps in firing order. */
+export function getEnabledSteps(dosing: Dosing): DoseStep[] {
+  return dosing.steps.filter(step => step.enabled).sort((a, b) => a.order - b.order);
+}
+
+export function getEnabledChannels(dosing: Dosing): number[] {
+  return getEnabledSteps(dosing).map(step => step.channel);
+}
+
+export function getDoseIntervals(dosing: Dosing): DoseInterval[] {
+  const steps = getEnabledSteps(dosing);
+  if (dosing.mode === 'parallel') {
+    return steps.map(({ channel }) => ({ channel, startSec: 0, durationSec: dosing.parallelSec }));
+  }
+  const intervals: DoseInterval[] = [];
+  let startSec = 0;
+  for (const { channel, durationSec } of steps) {
+    intervals.push({ channel, startSec, durationSec });
+    startSec += durationSec;
+  }
+  return intervals;
+}
+
+export function getDosingDurationSec(dosing: Dosing): number {
+  const lastInterval = getDoseIntervals(dosing).at(-1);
+  return lastInterval ? lastInterval.startSec + lastInterval.durationSec : 0;
+}

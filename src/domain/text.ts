@@ -1,0 +1,34 @@
+/** Counts code points, so that a character outside the BMP counts once. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}
+
+export function truncateText(text: string, maxLength: number): string {
+  return Array.from(text).slice(0, maxLength).join('');
+}
+
+/** Appends " (2)", " (3)", … until the name is unused, shortening it to stay within maxLength. */
+export function createUniqueName(name: string, existingNames: string[], maxLength: number): string {
+  let candidate = name;
+  for (let copyNumber = 2; existingNames.includes(candidate); copyNumber++) {
+    const suffix = ` (${copyNumber})`;
+    candidate = truncateText(name, maxLength - suffix.length).trimEnd() + suffix;
+  }
+  return candidate;
+}
+
+/** True if each word of the query occurs in one of the fields, ignoring case and accents. */
+export function matchesQuery(fields: string[], query: string): boolean {
+  const searchableText = normalizeForSearch(fields.join(' '));
+  return normalizeForSearch(query)
+    .split(/\s+/)
+    .every(word => searchableText.includes(word));
+}
+
+// Hyphens are removed with the combining marks so that "sp60" matches "SP-60".
+function normalizeForSearch(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f-]/g, '')
+    .toLowerCase();
+}

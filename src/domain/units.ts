@@ -1,0 +1,41 @@
+export const UNIT_SYSTEMS = ['metric', 'us'] as const;
+/** Affects display and entry only: stored values are always metric. */
+export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
+
+export type Unit = {
+  symbol: string;
+  /** Converts a stored metric value to this unit, rounded for display. */
+  fromMetric: (metricValue: number) => number;
+  /** Converts a value in this unit to the nearest metric integer. */
+  toMetric: (value: number) => number;
+};
+
+type Quantity = 'temperature' | 'temperatureDifference' | 'mass' | 'volume';
+
+const LB_PER_KG = 2.20462;
+const ML_PER_FL_OZ = 29.5735;
+
+export const UNITS: Record<UnitSystem, Record<Quantity, Unit>> = {
+  metric: {
+    temperature: createUnit({ symbol: '°C' }),
+    temperatureDifference: createUnit({ symbol: '°C' }),
+    mass: createUnit({ symbol: 'kg' }),
+    volume: createUnit({ symbol: 'mL' }),
+  },
+  us: {
+    temperature: createUnit({ symbol: '°F', factor: 1.8, offset: 32 }),
+    temperatureDifference: createUnit({ symbol: '°F', factor: 1.8 }),
+    mass: createUnit({ symbol: 'lb', factor: LB_PER_KG }),
+    volume: createUnit({ symbol: 'fl oz', factor: 1 / ML_PER_FL_OZ, fractionDigits: 1 }),
+  },
+};
+
+type UnitDefinition = { symbol: string; factor?: number; offset?: number; fractionDigits?: number };
+
+function createUnit({ symbol, factor = 1, offset = 0, fractionDigits = 0 }: UnitDefinition): Unit {
+  return {
+    symbol,
+    fromMetric: metricValue => Number((metricValue * factor + offset).toFixed(fractionDigits)),
+    toMetric: value => Math.round((value - offset) / factor),
+  };
+}
