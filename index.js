@@ -1,0 +1,15 @@
+// uuid needs crypto.getRandomValues, which Hermes lacks, so this import comes first.
+import 'react-native-get-random-values';
+import './global.css';
+import { AppRegistry } from 'react-native';
+import { name as appName } from './app.json';
+import { App } from './src/App';
+import { createNativeServices } from './src/lib/nativeServices';
+
+const services = createNativeServices();
+
+function Root() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);
