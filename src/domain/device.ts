@@ -11,6 +11,8 @@ export const deviceSchema = z.object({
   label: createNameSchema(MAX_DEVICE_LABEL_LENGTH).nullable(),
   lastModelCode: z.string().nullable(),
   lastSeenAt: z.iso.datetime(),
+  /** A set read from this device takes its chemicals from this set. */
+  lastWrittenSetId: z.uuid().nullable(),
 });
 export type Device = z.infer<typeof deviceSchema>;
 

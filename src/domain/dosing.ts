@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { RANGES } from './limits';
+import { CHANNELS, RANGES } from './limits';
 import { createIntegerSchema, createUniqueArraySchema } from './schemaBuilders';
 
 export const DOSING_MODES = ['parallel', 'series'] as const;
@@ -26,9 +26,13 @@ export type DoseInterval = { channel: number; startSec: number; durationSec: num
 
 export const NO_DOSING: Dosing = { mode: 'parallel', parallelSec: 0, steps: [] };
 
-/** Returns the enabled steps in firing order. */
-export function getEnabledSteps(dosing: Dosing): DoseStep[] {
-  return dosing.steps.filter(step => step.enabled).sort((a, b) => a.order - b.order);
+/** Returns the enabled steps in firing order; by channel if they fire together. */
+export function getEnabledSteps(dosing: {
+  mode: DosingMode | number;
+  steps: DoseStep[];
+}): DoseStep[] {
+  const sortKey = dosing.mode === 'parallel' ? 'channel' : 'order';
+  return dosing.steps.filter(step => step.enabled).sort((a, b) => a[sortKey] - b[sortKey]);
 }
 
 export function getEnabledChannels(dosing: Dosing): number[] {
@@ -52,4 +56,10 @@ export function getDoseIntervals(dosing: Dosing): DoseInterval[] {
 export function getDosingDurationSec(dosing: Dosing): number {
   const lastInterval = getDoseIntervals(dosing).at(-1);
   return lastInterval ? lastInterval.startSec + lastInterval.durationSec : 0;
+}
+
+/** Every channel that is enabled in one of the baths, in ascending order. */
+export function listDosedChannels(baths: { dosing: Dosing }[]): number[] {
+  const dosedChannels = new Set(baths.flatMap(bath => getEnabledChannels(bath.dosing)));
+  return CHANNELS.filter(channel => dosedChannels.has(channel));
 }

@@ -14,6 +14,8 @@ const countersSchema = z.object({
   sinceService: z.int().nonnegative(),
 });
 export type Counters = z.infer<typeof countersSchema>;
+export type CounterName = keyof Counters;
+export const COUNTER_NAMES = countersSchema.keyof().options;
 
 export const controllerParamsSchema = z.object({
   tempRegMode: z.enum(TEMP_REG_MODES),
@@ -23,6 +25,8 @@ export const controllerParamsSchema = z.object({
   language: z.enum(CONTROLLER_LANGUAGES),
 });
 export type ControllerParams = z.infer<typeof controllerParamsSchema>;
+export type ParamName = keyof ControllerParams;
+export const PARAM_NAMES = controllerParamsSchema.keyof().options;
 
 export const maintenanceSnapshotSchema = z.object({
   deviceId: z.string(),
@@ -47,4 +51,8 @@ export function getServiceStatus({
     return 'due';
   }
   return sinceService >= serviceInterval * SERVICE_SOON_RATIO ? 'soon' : 'ok';
+}
+
+export function findChangedParams(a: ControllerParams, b: ControllerParams): ParamName[] {
+  return PARAM_NAMES.filter(name => a[name] !== b[name]);
 }

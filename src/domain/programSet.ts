@@ -4,6 +4,7 @@ import { channelAssignmentsSchema, type ChannelAssignment } from './channelAssig
 import { MAX_SET_NAME_LENGTH, MAX_SITE_NOTE_LENGTH, SLOTS } from './limits';
 import { getProgramContent, programSchema, type Program, type ProgramContent } from './program';
 import { createNameSchema, createTextSchema, createUniqueArraySchema } from './schemaBuilders';
+import { createUniqueName } from './text';
 import { isProgramValid } from './validation/validateProgram';
 
 export const programSetSchema = z.object({
@@ -41,6 +42,11 @@ export function createProgramSet(content: SetContent, source: ProgramSet['source
     programs: [],
   };
   return putPrograms(emptySet, content.programs);
+}
+
+export function createUniqueSetName(name: string, existingSets: { name: string }[]): string {
+  const existingNames = existingSets.map(set => set.name);
+  return createUniqueName(name, existingNames, MAX_SET_NAME_LENGTH);
 }
 
 export function getSetContent(set: ProgramSet): SetContent {

@@ -1,6 +1,6 @@
 import type { Bath } from '../bath';
 import { findAssignment, type ChannelAssignment, type ChemicalType } from '../channelAssignment';
-import { getEnabledChannels } from '../dosing';
+import { getEnabledChannels, listDosedChannels } from '../dosing';
 import { collectIssues, type ValidationIssue } from './validationIssue';
 
 const MAX_CHLORINE_TEMP_C = 65;
@@ -36,10 +36,7 @@ export function validateChemistry(
 
 /** The channels that the baths dose on and that the chemical checks cannot cover. */
 export function findUnassignedChannels(baths: Bath[], assignments: ChannelAssignment[]): number[] {
-  const dosedChannels = new Set(baths.flatMap(bath => getEnabledChannels(bath.dosing)));
-  return [...dosedChannels]
-    .filter(channel => !findAssignment(assignments, channel))
-    .sort((a, b) => a - b);
+  return listDosedChannels(baths).filter(channel => !findAssignment(assignments, channel));
 }
 
 function getDosedChemicalTypes(bath: Bath, assignments: ChannelAssignment[]): ChemicalType[] {
