@@ -7,6 +7,7 @@ export type ControllerErrorCode =
   | 'SCAN_FAILED'
   // The connection
   | 'CONNECTION_FAILED'
+  | 'PAIRING_FAILED'
   | 'STALE_PAIRING'
   | 'HANDSHAKE_FAILED'
   | 'DISCONNECTED'
@@ -31,6 +32,6 @@ export class ControllerError extends Error {
   }
 }
 
-export function hasErrorCode(error: unknown, code: ControllerErrorCode): boolean {
-  return error instanceof ControllerError && error.code === code;
+export function hasErrorCode(error: unknown, ...codes: ControllerErrorCode[]): boolean {
+  return error instanceof ControllerError && codes.includes(error.code);
 }

@@ -43,12 +43,16 @@ export type CommitRequest = {
 export type ControllerLink = {
   /** Returns the function that stops the scan. */
   scan(listener: ScanListener): () => void;
-  /** Resolves after a successful handshake. disconnect() cancels a pending call. */
-  connect(deviceId: string): Promise<ControllerInfo>;
+  /**
+   * Calls onIdentifying when the handshake starts, and resolves when it has succeeded.
+   * disconnect() cancels a pending call.
+   */
+  connect(deviceId: string, onIdentifying?: () => void): Promise<ControllerInfo>;
   disconnect(): Promise<void>;
   /** Reports a lost connection, but not disconnect(). Returns the unsubscribe function. */
   subscribeToConnectionLoss(listener: () => void): () => void;
 
+  readInfo(): Promise<ControllerInfo>;
   readModelId(): Promise<number>;
   writeModelId(modelId: number): Promise<void>;
 
