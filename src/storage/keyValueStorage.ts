@@ -5,3 +5,6 @@ export type KeyValueStorage = {
   setMany(entries: Record<string, string>): Promise<void>;
   removeMany(keys: string[]): Promise<void>;
 };
+
+/** Called after each successful write, with the storage key and its new value. */
+export type ChangeListener = (key: string, value: unknown) => void;
