@@ -1,10 +1,10 @@
+import { SET_FILE_MIME_TYPE } from '@/domain/setFile/setFileFormat';
 import { findElements, getAttributeValues, readManifest } from './support/androidXml';
 import { matchesIntent } from './support/intentFilter';
 import { readCode } from './support/projectFiles';
 
 const VIEW = 'android.intent.action.VIEW';
 const SEND = 'android.intent.action.SEND';
-const SET_TYPE = 'application/vnd.washwright.set+json';
 const OPAQUE_URI = 'content://com.whatsapp.provider.media/item/5f1c0a52-7d1e';
 const DOWNLOAD_URI =
   'content://com.android.externalstorage.documents/document/primary%3ADownload%2F';
@@ -18,7 +18,7 @@ function resolvesIntent(intent, apiLevel = 24) {
 }
 
 describe('intent filters', () => {
-  test.each([SET_TYPE, 'application/octet-stream', 'application/json', undefined])(
+  test.each([SET_FILE_MIME_TYPE, 'application/octet-stream', 'application/json', undefined])(
     'match VIEW of an opaque content URI with type %s',
     type => {
       expect(resolvesIntent({ action: VIEW, uri: OPAQUE_URI, type })).toBe(true);
@@ -40,7 +40,7 @@ describe('intent filters', () => {
     expect(resolvesIntent({ action: VIEW, uri, type: 'text/plain' }, 31)).toBe(true);
   });
 
-  test.each([SET_TYPE, 'application/octet-stream', 'application/json'])(
+  test.each([SET_FILE_MIME_TYPE, 'application/octet-stream', 'application/json'])(
     'match SEND with type %s',
     type => {
       expect(resolvesIntent({ action: SEND, type })).toBe(true);

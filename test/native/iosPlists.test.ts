@@ -1,3 +1,4 @@
+import { SET_FILE_MIME_TYPE } from '@/domain/setFile/setFileFormat';
 import { readCode, readPlist } from './support/projectFiles';
 
 const infoPlist = readPlist('ios/Washwright/Info.plist');
@@ -8,7 +9,7 @@ describe('set files', () => {
   test('the exported type has the extension and MIME type', () => {
     expect(exportedType.UTTypeTagSpecification).toEqual({
       'public.filename-extension': ['washset'],
-      'public.mime-type': ['application/vnd.washwright.set+json'],
+      'public.mime-type': [SET_FILE_MIME_TYPE],
     });
   });
 
