@@ -66,7 +66,9 @@ export function createMeter(fraction: number, color: string): Element {
     draw: (canvas, origin) => {
       const filledWidth = Math.max(height, width * fraction);
       canvas.fillRectangle(origin, { width, height }, PDF_COLORS.surface, 2);
-      canvas.fillRectangle(origin, { width: filledWidth, height }, color, 2);
+      if (fraction > 0) {
+        canvas.fillRectangle(origin, { width: filledWidth, height }, color, 2);
+      }
     },
   });
 }

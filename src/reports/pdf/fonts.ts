@@ -17,7 +17,7 @@ type Glyph = { hexId: string; widthEm: number; isMissing: boolean };
 
 /**
  * Embeds the whole font, because a subset of Inter loses glyphs. Text maps to one glyph per code
- * point: fontkit's layout() costs 0.4 ms per string, and pdf-lib discards its positioning anyway.
+ * point: fontkit's layout() is slow, and pdf-lib discards its positioning anyway.
  */
 export async function embedFont(pdf: PDFDocument, fontBytes: Uint8Array): Promise<EmbeddedFont> {
   pdf.registerFontkit(fontkit);
@@ -52,11 +52,14 @@ export async function embedFont(pdf: PDFDocument, fontBytes: Uint8Array): Promis
       return widthEm * fontSize;
     },
     encodeText(text) {
-      const glyphs = Array.from(text).map(getGlyph);
-      return {
-        glyphIds: PDFHexString.of(glyphs.map(glyph => glyph.hexId).join('')),
-        hasMissingCharacters: glyphs.some(glyph => glyph.isMissing),
-      };
+      let hexIds = '';
+      let hasMissingCharacters = false;
+      for (const character of text) {
+        const glyph = getGlyph(character);
+        hexIds += glyph.hexId;
+        hasMissingCharacters ||= glyph.isMissing;
+      }
+      return { glyphIds: PDFHexString.of(hexIds), hasMissingCharacters };
     },
   };
 }

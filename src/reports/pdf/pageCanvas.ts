@@ -14,6 +14,7 @@ import {
   setLineWidth,
   setStrokingColor,
   showText,
+  type PDFOperator,
   type PDFPage,
   type RGB,
 } from 'pdf-lib';
@@ -22,6 +23,10 @@ import type { TextStyle } from './styles';
 
 export type Point = { x: number; y: number };
 export type Size = { width: number; height: number };
+
+type ColorOperators = { filling: PDFOperator; stroking: PDFOperator };
+
+const colorOperatorCache = new Map<string, ColorOperators>();
 
 /** Draws on one page, with the origin at its top left corner and colours as "#RRGGBB". */
 export class PageCanvas {
@@ -42,7 +47,7 @@ export class PageCanvas {
     this.hasMissingCharacters ||= hasMissingCharacters;
     this.page.pushOperators(
       beginText(),
-      setFillingColor(parseColor(style.color)),
+      getColorOperators(style.color).filling,
       setFontAndSize(style.weight, style.size),
       moveText(x, y),
       showText(glyphIds),
@@ -54,10 +59,10 @@ export class PageCanvas {
     // Stroking an inset rectangle with round joins gives the rounded corners.
     const { x, y } = this.convertPoint({ x: origin.x + radius, y: origin.y + height - radius });
     const path = rectangle(x, y, roundNumber(width - 2 * radius), roundNumber(height - 2 * radius));
-    const pdfColor = parseColor(color);
+    const { filling, stroking } = getColorOperators(color);
     this.page.pushOperators(
-      setFillingColor(pdfColor),
-      setStrokingColor(pdfColor),
+      filling,
+      stroking,
       setLineWidth(2 * radius),
       path,
       radius > 0 ? fillAndStroke() : fill()
@@ -82,6 +87,17 @@ export class PageCanvas {
   }
 }
 
+/** Cached, because pdf-lib's number formatting is the main cost of drawing. */
+function getColorOperators(hexColor: string): ColorOperators {
+  let operators = colorOperatorCache.get(hexColor);
+  if (!operators) {
+    const color = parseColor(hexColor);
+    operators = { filling: setFillingColor(color), stroking: setStrokingColor(color) };
+    colorOperatorCache.set(hexColor, operators);
+  }
+  return operators;
+}
+
 function parseColor(hexColor: string): RGB {
   const [red, green, blue] = [1, 3, 5].map(offset =>
     roundNumber(parseInt(hexColor.slice(offset, offset + 2), 16) / 255)
@@ -89,7 +105,7 @@ function parseColor(hexColor: string): RGB {
   return rgb(red, green, blue);
 }
 
-// pdf-lib writes every digit of a number, and compressing them dominates the time to save.
+// pdf-lib writes every digit of a number, which enlarges the file and slows its compression.
 function roundNumber(value: number): number {
   return Math.round(value * 1000) / 1000;
 }

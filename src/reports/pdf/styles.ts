@@ -8,7 +8,7 @@ export const PDF_COLORS = COLORS.light;
 export type TextStyle = { weight: FontWeight; size: number; color: string };
 
 export const PDF_TEXT = {
-  figure: { weight: 'semiBold', size: 22, color: PDF_COLORS.text },
+  figure: { weight: 'semiBold', size: 20, color: PDF_COLORS.text },
   title: { weight: 'semiBold', size: 14, color: PDF_COLORS.text },
   body: { weight: 'regular', size: 10, color: PDF_COLORS.text },
   bodyStrong: { weight: 'semiBold', size: 10, color: PDF_COLORS.text },

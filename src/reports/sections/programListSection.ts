@@ -16,7 +16,7 @@ import { splitParagraphs } from '../pdf/wrapText';
 
 export const INVALID_LABEL = 'Not ready';
 
-const FONT_SIZES = [30, 26, 22, 18, 16, 14, 13, 12, 11, 10, 9];
+const FONT_SIZES = [30, 26, 22, 18, 16, 14, 13, 12, 11, 10, 9, 8];
 const MAX_SITE_NOTE_PARAGRAPHS = 4;
 const TIME_NOTE = 'Times are for baths and spins. Filling and heating take extra time.';
 
