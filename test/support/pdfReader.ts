@@ -9,7 +9,7 @@ import {
   type PDFPage,
 } from 'pdf-lib';
 
-const TEXT_OPERATORS = /\/(\w+) ([\d.]+) Tf\n(\S+) (\S+) Td\n<(\w*)> Tj/g;
+const TEXT_OPERATORS = /\/(\w+) ([\d.]+) Tf (\S+) (\S+) Td <(\w*)> Tj/g;
 const UNICODE_MAPPINGS = /^<(\w{4})> <(\w+)>$/gm;
 
 const characterMapCache = new WeakMap<PDFDict, Map<number, string>>();

@@ -1,5 +1,5 @@
 import fontkit from '@pdf-lib/fontkit';
-import { PDFHexString, type PDFDocument, type PDFRef } from 'pdf-lib';
+import type { PDFDocument, PDFRef } from 'pdf-lib';
 
 /** Printed in place of each character that the font lacks. */
 export const MISSING_CHARACTER = '□';
@@ -10,7 +10,7 @@ export type Fonts = Record<FontWeight, EmbeddedFont>;
 type EmbeddedFont = {
   ref: PDFRef;
   measureText: (text: string, fontSize: number) => number;
-  encodeText: (text: string) => { glyphIds: PDFHexString; hasMissingCharacters: boolean };
+  encodeText: (text: string) => { hexIds: string; hasMissingCharacters: boolean };
 };
 
 type Glyph = { hexId: string; widthEm: number; isMissing: boolean };
@@ -59,7 +59,7 @@ export async function embedFont(pdf: PDFDocument, fontBytes: Uint8Array): Promis
         hexIds += glyph.hexId;
         hasMissingCharacters ||= glyph.isMissing;
       }
-      return { glyphIds: PDFHexString.of(hexIds), hasMissingCharacters };
+      return { hexIds, hasMissingCharacters };
     },
   };
 }

@@ -12,7 +12,7 @@ const CONTENT_PADDING_Y = 18;
 const FOOTER_HEIGHT = 34;
 
 /** The fraction of the work that is complete after each stage. */
-const PROGRESS = { firstFont: 0.15, fonts: 0.3, layout: 0.5, drawing: 0.8 };
+const PROGRESS = { firstFont: 0.25, fonts: 0.45, layout: 0.7, drawing: 0.95 };
 
 type DocumentContent = { title: string; subtitle: string; sections: Section[] };
 
@@ -60,12 +60,13 @@ export async function renderDocument(
     const { hasMissingCharacters } = canvas;
     const footer = createPageFooter({ createdAt, pageNumber, pageCount, hasMissingCharacters });
     footer(constraints).draw(canvas, { x: PAGE_MARGIN, y: footerY });
+    canvas.finishPage();
     await reportProgress(
       interpolateValue(PROGRESS.layout, PROGRESS.drawing, pageNumber / pageCount)
     );
   }
 
-  const bytes = await pdf.save({ objectsPerTick: 20 });
+  const bytes = await pdf.save({ useObjectStreams: false });
   onProgress(1);
   return bytes;
 }
