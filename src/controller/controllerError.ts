@@ -20,7 +20,12 @@ export type ControllerErrorCode =
   | 'REQUEST_REJECTED'
   // Replies that fail a check
   | 'INVALID_RESPONSE'
-  | 'VERIFICATION_FAILED';
+  | 'VERIFICATION_FAILED'
+  // Failures of a transfer outside the link
+  | 'MODEL_UNKNOWN'
+  | 'MEMORY_EMPTY'
+  | 'SAVE_FAILED'
+  | 'UNEXPECTED';
 
 export class ControllerError extends Error {
   readonly code: ControllerErrorCode;
@@ -33,5 +38,9 @@ export class ControllerError extends Error {
 }
 
 export function hasErrorCode(error: unknown, ...codes: ControllerErrorCode[]): boolean {
-  return error instanceof ControllerError && codes.includes(error.code);
+  return codes.includes(getErrorCode(error));
+}
+
+export function getErrorCode(error: unknown): ControllerErrorCode {
+  return error instanceof ControllerError ? error.code : 'UNEXPECTED';
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_NAME_LENGTH, RANGES } from './limits';
+import { CHANNELS, MAX_NAME_LENGTH, RANGES } from './limits';
 import { createIntegerSchema, createNameSchema, createUniqueArraySchema } from './schemaBuilders';
 
 export const CHEMICAL_TYPES = [
@@ -52,4 +52,15 @@ export function calculateDoseVolumeMl(
 ): number | null {
   const flowRateMlPerMin = findAssignment(assignments, dose.channel)?.flowRateMlPerMin;
   return flowRateMlPerMin ? (flowRateMlPerMin * dose.durationSec) / 60 : null;
+}
+
+/** Replaces the channel's assignment, or removes it if `assignment` is null. */
+export function replaceAssignment(
+  assignments: ChannelAssignment[],
+  channel: number,
+  assignment: ChannelAssignment | null
+): ChannelAssignment[] {
+  return CHANNELS.flatMap(
+    other => (other === channel ? assignment : findAssignment(assignments, other)) ?? []
+  );
 }

@@ -1,8 +1,9 @@
 import type { Bath } from './bath';
-import { clampToRange } from './limits';
+import { clampToRange, MAX_SET_NAME_LENGTH } from './limits';
 import { findModelByCode, getRpmRange, type MachineModel } from './machineModels';
 import { isViewOnly, type ProgramContent } from './program';
-import { putPrograms, type ProgramSet } from './programSet';
+import { createProgramSet, getSetContent, putPrograms, type ProgramSet } from './programSet';
+import { appendSuffix } from './text';
 
 const SPEED_FIELDS = ['rpmWash', 'spinRpm'] as const;
 type SpeedField = (typeof SPEED_FIELDS)[number];
@@ -27,6 +28,8 @@ export type ModelChangePreview = {
   invalidatedPrograms: ProgramContent[];
 };
 
+type ModelChangeOptions = { shouldRaiseSpins: boolean };
+
 export function previewModelChange(set: ProgramSet, model: MachineModel): ModelChangePreview {
   return {
     clampedSpeeds: clampProgramSpeeds(set.programs, model).changes,
@@ -40,13 +43,22 @@ export function previewModelChange(set: ProgramSet, model: MachineModel): ModelC
 export function changeSetModel(
   set: ProgramSet,
   model: MachineModel,
-  { shouldRaiseSpins }: { shouldRaiseSpins: boolean }
+  { shouldRaiseSpins }: ModelChangeOptions
 ): ProgramSet {
-  const programs = shouldRaiseSpins ? raiseMaximumSpins(set, model).programs : set.programs;
-  return putPrograms(
-    { ...set, modelCode: model.code },
-    clampProgramSpeeds(programs, model).programs
+  const raisedSet = shouldRaiseSpins ? applyAdjustment(set, raiseMaximumSpins(set, model)) : set;
+  return applyAdjustment(
+    { ...raisedSet, modelCode: model.code },
+    clampProgramSpeeds(raisedSet.programs, model)
   );
+}
+
+export function copySetForModel(
+  set: ProgramSet,
+  model: MachineModel,
+  options: ModelChangeOptions
+): ProgramSet {
+  const name = appendSuffix(set.name, ` (${model.code})`, MAX_SET_NAME_LENGTH);
+  return createProgramSet({ ...getSetContent(changeSetModel(set, model, options)), name }, 'local');
 }
 
 export function clampProgramSpeeds(
@@ -62,6 +74,13 @@ function raiseMaximumSpins(set: ProgramSet, model: MachineModel): SpeedAdjustmen
   return adjustSpeeds(set.programs, (rpm, field) =>
     field === 'spinRpm' && rpm === oldMaxRpm ? Math.max(rpm, model.maxRpm) : rpm
   );
+}
+
+function applyAdjustment(set: ProgramSet, { programs, changes }: SpeedAdjustment): ProgramSet {
+  const changedPrograms = programs.filter(({ slot }) =>
+    changes.some(change => change.slot === slot)
+  );
+  return putPrograms(set, changedPrograms);
 }
 
 function adjustSpeeds(

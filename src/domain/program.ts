@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { bathSchema } from './bath';
+import { bathSchema, type Bath } from './bath';
 import { MAX_BATH_COUNT, MAX_NAME_LENGTH, MAX_RECORD_LENGTH, RANGES } from './limits';
 import { createIntegerSchema, createNameSchema } from './schemaBuilders';
 
@@ -63,4 +63,9 @@ export function getProgramContent(program: ProgramContent): ProgramContent {
   return isViewOnly(program)
     ? { slot, name, rawRecord: program.rawRecord, modelCode: program.modelCode }
     : { slot, name, baths: program.baths };
+}
+
+/** The baths of all the editable programs. */
+export function listBaths(programs: ProgramContent[]): Bath[] {
+  return programs.filter(isEditable).flatMap(program => program.baths);
 }

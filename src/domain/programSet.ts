@@ -4,7 +4,7 @@ import { channelAssignmentsSchema, type ChannelAssignment } from './channelAssig
 import { MAX_SET_NAME_LENGTH, MAX_SITE_NOTE_LENGTH, SLOTS } from './limits';
 import { getProgramContent, programSchema, type Program, type ProgramContent } from './program';
 import { createNameSchema, createTextSchema, createUniqueArraySchema } from './schemaBuilders';
-import { createUniqueName } from './text';
+import { createUniqueName, matchesQuery } from './text';
 import { isProgramValid } from './validation/validateProgram';
 
 export const programSetSchema = z.object({
@@ -95,4 +95,11 @@ export function revalidatePrograms(set: ProgramSet): ProgramSet {
     return valid === program.valid ? program : { ...program, valid };
   });
   return { ...set, programs };
+}
+
+export function searchSets<Summary extends Pick<ProgramSet, 'name' | 'siteNote' | 'modelCode'>>(
+  sets: Summary[],
+  query: string
+): Summary[] {
+  return sets.filter(set => matchesQuery([set.name, set.siteNote, set.modelCode ?? ''], query));
 }

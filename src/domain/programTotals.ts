@@ -14,11 +14,15 @@ export function calculateProgramTotals(baths: Bath[]): ProgramTotals {
   const peakTempC = Math.max(0, ...baths.map(bath => bath.tempC));
   const peakBaths = baths.filter(bath => bath.tempC > 0 && bath.tempC === peakTempC);
   return {
-    bathTimeMin: sumValues(baths.map(bath => bath.durationMin)),
+    bathTimeMin: calculateBathTimeMin(baths),
     spinTimeMin: sumValues(baths.map(bath => bath.spinDurationMin ?? 0)),
     peakTempC,
-    thermalHoldMin: sumValues(peakBaths.map(bath => bath.durationMin)),
+    thermalHoldMin: calculateBathTimeMin(peakBaths),
   };
+}
+
+export function calculateBathTimeMin(baths: Pick<Bath, 'durationMin'>[]): number {
+  return sumValues(baths.map(bath => bath.durationMin));
 }
 
 function sumValues(values: number[]): number {

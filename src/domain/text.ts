@@ -7,12 +7,16 @@ export function truncateText(text: string, maxLength: number): string {
   return Array.from(text).slice(0, maxLength).join('');
 }
 
-/** Appends " (2)", " (3)", … until the name is unused, shortening it to stay within maxLength. */
+/** Shortens the name so that the result stays within maxLength. */
+export function appendSuffix(name: string, suffix: string, maxLength: number): string {
+  return truncateText(name, maxLength - suffix.length).trimEnd() + suffix;
+}
+
+/** Appends " (2)", " (3)", … until the name is unused. */
 export function createUniqueName(name: string, existingNames: string[], maxLength: number): string {
   let candidate = name;
   for (let copyNumber = 2; existingNames.includes(candidate); copyNumber++) {
-    const suffix = ` (${copyNumber})`;
-    candidate = truncateText(name, maxLength - suffix.length).trimEnd() + suffix;
+    candidate = appendSuffix(name, ` (${copyNumber})`, maxLength);
   }
   return candidate;
 }

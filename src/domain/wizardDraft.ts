@@ -67,15 +67,17 @@ export function appendBath(draft: WizardDraft): WizardDraft {
   };
 }
 
-/**
- * Stores the draft's program in the set. If its slot was filled, or its original was edited, while
- * the draft was pending, the program takes a free slot so that nothing is overwritten.
- */
+/** Stores the draft's program in its slot, or in a free slot if that would overwrite other work. */
 export function applyDraft(set: ProgramSet, draft: WizardDraft): ProgramSet {
-  const content = { slot: draft.slot, name: draft.name, baths: draft.baths };
+  const slot = findDraftSlot(set, draft);
+  return slot === null ? addPrograms(set, [draft]) : putPrograms(set, [{ ...draft, slot }]);
+}
+
+/** Returns null if the slot was filled, or the original was edited, while the draft was pending. */
+export function findDraftSlot(set: ProgramSet, draft: WizardDraft): number | null {
   const original = draft.original && findEditableProgram(set, draft.original.programId);
   if (original && original.updatedAt === draft.original?.updatedAt) {
-    return putPrograms(set, [{ ...content, slot: original.slot }]);
+    return original.slot;
   }
-  return findProgram(set, draft.slot) ? addPrograms(set, [content]) : putPrograms(set, [content]);
+  return findProgram(set, draft.slot) ? null : draft.slot;
 }

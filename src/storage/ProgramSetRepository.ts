@@ -120,7 +120,7 @@ export class ProgramSetRepository {
     const set = await this.loadSet(id).catch(() => null);
     return set
       ? createIndexEntry(set)
-      : { id, name: '', siteNote: '', modelCode: null, updatedAt: '' };
+      : { id, name: 'Unreadable set', siteNote: '', modelCode: null, updatedAt: '' };
   }
 }
 

@@ -1,5 +1,5 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
-import { ControllerError } from '../controllerError';
+import type { ControllerError } from '../controllerError';
 import {
   REQUEST_CHARACTERISTIC_UUID,
   RESPONSE_CHARACTERISTIC_UUID,

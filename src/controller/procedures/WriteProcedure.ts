@@ -10,7 +10,7 @@ import { getCommitEntries, getSlotWrites, isPlanApplied, type WritePlan } from '
 /** Which programs the controller holds, as far as the app can know. */
 export type MemoryState = 'old' | 'new' | 'unknown';
 
-type WriteOptions = TransferOptions & {
+export type WriteOptions = TransferOptions & {
   /** Called if the controller lost the programs that an earlier attempt staged. */
   onResend?: () => void;
 };
@@ -113,17 +113,15 @@ export class WriteProcedure {
 
   /** Ignores the abort signal: a write that was committed is always verified. */
   private async verifyMemory({ onProgress }: TransferOptions): Promise<Directory> {
-    onProgress?.({ step: 'verify', block: null, stepFraction: 0 });
     const writes = getSlotWrites(this.plan);
     try {
-      const [directory, records] = await Promise.all([
-        this.link.readDirectory(),
-        readRecords(this.link, writes.map(createSlotEntry), {
-          step: 'verify',
-          cache: new Map(),
-          onProgress,
-        }),
-      ]);
+      const records = await readRecords(this.link, writes.map(createSlotEntry), {
+        step: 'verify',
+        cache: new Map(),
+        onProgress,
+      });
+      onProgress?.({ step: 'verify', block: null, stepFraction: 1 });
+      const directory = await this.link.readDirectory();
       const doRecordsMatch = writes.every((write, index) =>
         areBytesEqual(write.record, records[index].record)
       );

@@ -5,6 +5,7 @@ import type { ControllerLink, Directory } from '../controllerLink';
 import { areDirectoriesEqual } from '../memoryLayout';
 import { decodeProgram } from '../record/decodeProgram';
 import { readRecords, type ReadOptions } from './readRecords';
+import { throwIfCancelled } from './transferBlocks';
 
 /** Reads every program that the directory lists. Rejects if the memory changes meanwhile. */
 export async function readMemory(
@@ -15,6 +16,7 @@ export async function readMemory(
 ): Promise<ProgramContent[]> {
   const records = await readRecords(link, directory.entries, options);
   const finalDirectory = await link.readDirectory();
+  throwIfCancelled(options.signal);
   if (!areDirectoriesEqual(directory, finalDirectory)) {
     throw new ControllerError(
       'REVISION_MISMATCH',

@@ -38,8 +38,8 @@ export async function transferBlocks<Item extends Block, Response>(
   }
 }
 
-function throwIfCancelled(signal: AbortSignal | undefined): void {
+export function throwIfCancelled(signal: AbortSignal | undefined): void {
   if (signal?.aborted) {
-    throw new ControllerError('CANCELLED', 'transferBlocks was aborted through its signal');
+    throw new ControllerError('CANCELLED', 'Transfer stopped because signal.aborted=true');
   }
 }

@@ -15,3 +15,16 @@ export type TransferOptions = {
   signal?: AbortSignal;
   onProgress?: (progress: TransferProgress) => void;
 };
+
+/** A write spends half of its time sending and half reading back. */
+export function getOverallFraction({ step, stepFraction }: TransferProgress): number {
+  switch (step) {
+    case 'read':
+      return stepFraction;
+    case 'send':
+      return stepFraction / 2;
+    case 'commit':
+    case 'verify':
+      return 0.5 + stepFraction / 2;
+  }
+}

@@ -21,7 +21,15 @@ export type SlotPlan =
   | { slot: number; status: 'unchanged' | 'skipped'; program: Program }
   | { slot: number; status: 'retained' | 'erased' };
 
-export type SlotStatus = SlotPlan['status'];
+export const SLOT_STATUSES = [
+  'modified',
+  'added',
+  'unchanged',
+  'skipped',
+  'retained',
+  'erased',
+] as const;
+export type SlotStatus = (typeof SLOT_STATUSES)[number];
 
 export type WritePlan = {
   /** What the controller held when the plan was made. */

@@ -42,3 +42,8 @@ export function formatDuration(durationMs: number): string {
   const totalSec = Math.floor(durationMs / 1000);
   return `${Math.floor(totalSec / 60)}:${String(totalSec % 60).padStart(2, '0')}`;
 }
+
+/** 4230 → "4.2 s" */
+export function formatSeconds(durationMs: number): string {
+  return `${(durationMs / 1000).toFixed(1)} s`;
+}

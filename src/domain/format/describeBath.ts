@@ -1,8 +1,14 @@
 import type { Bath } from '../bath';
-import { findAssignment, type ChannelAssignment } from '../channelAssignment';
+import {
+  calculateDoseVolumeMl,
+  findAssignment,
+  getChannelName,
+  type ChannelAssignment,
+} from '../channelAssignment';
 import type { DecodedBath, UnknownCode } from '../decodedBath';
-import { getEnabledSteps } from '../dosing';
-import type { UnitSystem } from '../units';
+import { getEnabledSteps, type DoseInterval } from '../dosing';
+import { calculateBathTimeMin } from '../programTotals';
+import { UNITS, type UnitSystem } from '../units';
 import {
   AGITATION_LABELS,
   DOSING_MODE_LABELS,
@@ -10,12 +16,23 @@ import {
   FILL_TYPE_LABELS,
   PHASE_LABELS,
 } from './labels';
-import { formatRpm, formatTemperature } from './quantities';
+import {
+  formatCount,
+  formatQuantity,
+  formatRpm,
+  formatTemperature,
+  joinDetails,
+} from './quantities';
 
 export type FormatContext = { unitSystem: UnitSystem; channelAssignments: ChannelAssignment[] };
 
 /** Formatted values by field label, in the order of the phases. */
 export type BathFields = Map<string, string>;
+
+/** "5 baths · 27 min" */
+export function summarizeBaths(baths: Pick<Bath, 'durationMin'>[]): string {
+  return `${formatCount(baths.length, 'bath')} · ${calculateBathTimeMin(baths)} min`;
+}
 
 /** "Mixed · 70% · 35 °C · Drain" */
 export function summarizeBath(bath: Bath, unitSystem: UnitSystem): string {
@@ -62,7 +79,22 @@ export function summarizeDosing(dosing: DecodedBath['dosing']): string {
   return `${formatCode(dosing.mode, DOSING_MODE_LABELS)} · ${channels.join(', ')}`;
 }
 
-function formatChannelLabel(channel: number, assignments: ChannelAssignment[]): string {
+/** "Alkali · 20 s · 100 mL" */
+export function summarizeDose(dose: DoseInterval, context: FormatContext): string {
+  const name = getChannelName(context.channelAssignments, dose.channel);
+  return joinDetails([name, `${dose.durationSec} s`, formatDoseVolume(dose, context)]);
+}
+
+/** Returns null unless the channel's pump flow is known. */
+export function formatDoseVolume(
+  dose: Omit<DoseInterval, 'startSec'>,
+  context: FormatContext
+): string | null {
+  const volumeMl = calculateDoseVolumeMl(context.channelAssignments, dose);
+  return volumeMl === null ? null : formatQuantity(volumeMl, UNITS[context.unitSystem].volume);
+}
+
+export function formatChannelLabel(channel: number, assignments: ChannelAssignment[]): string {
   const assignment = findAssignment(assignments, channel);
   return assignment ? `Channel ${channel} (${assignment.name})` : `Channel ${channel}`;
 }

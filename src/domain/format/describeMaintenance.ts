@@ -1,3 +1,4 @@
+import type { Device } from '../device';
 import {
   getServiceStatus,
   type ControllerParams,
@@ -6,6 +7,7 @@ import {
   type ParamName,
 } from '../maintenance';
 import { UNITS, type UnitSystem } from '../units';
+import { formatRelativeDate } from './dates';
 import { LANGUAGE_LABELS, TEMP_REG_MODE_LABELS } from './labels';
 import { formatCount, formatNumber, formatQuantity } from './quantities';
 
@@ -72,4 +74,9 @@ export function describeServiceDue(snapshot: MaintenanceSnapshot): {
       ? `Service due in ${difference}`
       : `Service overdue by ${difference}`;
   return { title, detail };
+}
+
+/** "SP-60 · Visited yesterday" */
+export function summarizeDevice(device: Device): string {
+  return `${device.lastModelCode ?? 'No model'} · Visited ${formatRelativeDate(device.lastSeenAt)}`;
 }

@@ -1,4 +1,5 @@
 import type { TransferLog } from '../transferLog';
+import { formatSeconds } from './dates';
 import { formatCount } from './quantities';
 
 export const TRANSFER_STATE_LABELS: Record<TransferLog['state'], string> = {
@@ -30,13 +31,7 @@ export function formatTransferOutcome(log: TransferLog): string | null {
   return log.error;
 }
 
-/** "4.2 s"; null if the end of the transfer was not recorded. */
-export function formatTransferDuration({
-  startedAt,
-  endedAt,
-}: Pick<TransferLog, 'startedAt' | 'endedAt'>): string | null {
-  if (endedAt === null) {
-    return null;
-  }
-  return `${((Date.parse(endedAt) - Date.parse(startedAt)) / 1000).toFixed(1)} s`;
+/** Null if the end of the transfer was not recorded. */
+export function formatTransferDuration({ startedAt, endedAt }: TransferLog): string | null {
+  return endedAt && formatSeconds(Date.parse(endedAt) - Date.parse(startedAt));
 }

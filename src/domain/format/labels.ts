@@ -1,6 +1,7 @@
 import type { AgitationId, BathPhase, DrainType, FillType } from '../bath';
 import type { ChemicalType } from '../channelAssignment';
 import type { DosingMode } from '../dosing';
+import { MAX_BATH_COUNT, MAX_PROGRAM_COUNT } from '../limits';
 import type { ControllerLanguage, TempRegMode } from '../maintenance';
 
 export const PHASE_LABELS: Record<BathPhase, string> = {
@@ -65,3 +66,5 @@ export const LANGUAGE_LABELS: Record<ControllerLanguage, string> = {
 };
 
 export const VIEW_ONLY_LABEL = 'Unsupported – view only';
+export const SET_FULL_MESSAGE = `A set holds ${MAX_PROGRAM_COUNT} programs`;
+export const PROGRAM_FULL_MESSAGE = `A program holds ${MAX_BATH_COUNT} baths`;

@@ -1,3 +1,5 @@
+import type { Range } from '../limits';
+import type { MachineModel } from '../machineModels';
 import { UNITS, type Unit, type UnitSystem } from '../units';
 
 const numberFormat = new Intl.NumberFormat('en-US');
@@ -13,7 +15,16 @@ export function formatCount(count: number, singularNoun: string): string {
 }
 
 export function formatQuantity(metricValue: number, unit: Unit): string {
-  return `${formatNumber(unit.fromMetric(metricValue))} ${unit.symbol}`;
+  const separator = ['', '%'].includes(unit.symbol) ? '' : ' ';
+  return formatNumber(unit.fromMetric(metricValue)) + separator + unit.symbol;
+}
+
+/** "10 to 1,000 rpm" */
+export function formatRange(metricRange: Range, unit: Unit): string {
+  return `${formatNumber(unit.fromMetric(metricRange.min))} to ${formatQuantity(
+    metricRange.max,
+    unit
+  )}`;
 }
 
 export function formatTemperature(tempC: number, unitSystem: UnitSystem): string {
@@ -22,4 +33,15 @@ export function formatTemperature(tempC: number, unitSystem: UnitSystem): string
 
 export function formatRpm(rpm: number): string {
   return `${formatNumber(rpm)} rpm`;
+}
+
+/** "27 kg · up to 1,000 rpm" */
+export function formatModelSpecs(model: MachineModel, unitSystem: UnitSystem): string {
+  const capacity = formatQuantity(model.capacityKg, UNITS[unitSystem].mass);
+  return `${capacity} · up to ${formatRpm(model.maxRpm)}`;
+}
+
+/** Joins the parts that are present with " · ". */
+export function joinDetails(parts: (string | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
 }

@@ -3,17 +3,35 @@ import type { ChannelAssignment } from '../channelAssignment';
 import { NO_DOSING, type Dosing } from '../dosing';
 import { createDrain } from '../editing/editBaths';
 import { renumberSteps } from '../editing/editDosing';
-import type { MachineModel } from '../machineModels';
+import { findModelByCode, type MachineModel } from '../machineModels';
 import type { EditableContent } from '../program';
-import type { BathPreset, DoseTimes, PresetChemical } from './bathPresets';
+import type { ProgramSet } from '../programSet';
+import {
+  DEFAULT_DOSE_TIMES,
+  type BathPreset,
+  type DoseTimes,
+  type PresetChemical,
+} from './bathPresets';
 import type { ProgramTemplate } from './programTemplates';
 
 /** What turns a preset into a bath for one site. */
 export type PresetContext = {
-  model: MachineModel;
+  /** Null only for a preview. */
+  model: MachineModel | null;
   channelAssignments: ChannelAssignment[];
   doseTimes: DoseTimes;
 };
+
+/** Returns null while the set lacks a model, or lacks channel assignments that the presets need. */
+export function getPresetContext(set: ProgramSet, presets: BathPreset[]): PresetContext | null {
+  const { channelAssignments } = set;
+  const model = findModelByCode(set.modelCode);
+  const needsAssignments =
+    channelAssignments.length === 0 && listPresetChemicals(presets).length > 0;
+  return model && !needsAssignments
+    ? { model, channelAssignments, doseTimes: DEFAULT_DOSE_TIMES }
+    : null;
+}
 
 /** Slots are numbered from 1; addPrograms() moves the programs to a set's free slots. */
 export function createTemplatePrograms(
