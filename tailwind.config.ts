@@ -3,7 +3,6 @@ import { COLORS, RADII, SIZES } from './src/theme/tokens';
 
 // ThemeProvider sets one CSS variable per colour token.
 const colors = Object.fromEntries(Object.keys(COLORS.light).map(name => [name, `var(--${name})`]));
-const touchTarget = { touch: `${SIZES.touchTarget}px` };
 
 export default {
   content: { relative: true, files: ['./src/**/*.{ts,tsx}', './dev/**/*.tsx'] },
@@ -17,7 +16,7 @@ export default {
         card: `${RADII.card}px`,
         sheet: `${RADII.sheet}px`,
       },
-      spacing: touchTarget,
+      spacing: { touch: `${SIZES.touchTarget}px`, button: `${SIZES.button}px` },
       maxWidth: { content: `${SIZES.contentMaxWidth}px` },
     },
   },

@@ -28,6 +28,7 @@ const LIGHT_COLORS = {
   border: '#E5E7EB',
   /** The outline of an input control. */
   outline: '#8A94A3',
+  buttonOutline: NAVY,
   primary: NAVY,
   onPrimary: WHITE,
   accentText: '#55700A',
@@ -55,6 +56,7 @@ const DARK_COLORS: Colors = {
   textMuted: '#9FB0C5',
   border: '#223652',
   outline: '#5F7594',
+  buttonOutline: '#9FB0C5',
   primary: '#B4D44C',
   onPrimary: NAVY,
   accentText: '#B4D44C',
@@ -126,6 +128,7 @@ export const TEXT_STYLES = {
   title: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 16, lineHeight: 22, letterSpacing: -0.1 },
   body: { fontFamily: FONT_FAMILIES.regular, fontSize: 15, lineHeight: 21 },
   label: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 14, lineHeight: 20 },
+  notice: { fontFamily: FONT_FAMILIES.regular, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: FONT_FAMILIES.regular, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 13, lineHeight: 18 },
   section: {

@@ -1,0 +1,69 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View, type PressableProps } from 'react-native';
+import type { ColorName } from '@/theme/tokens';
+import { Text } from './Text';
+
+export type ListRowProps = {
+  title: string;
+  titleColor?: ColorName;
+  /** A short value at the end of the title's line. */
+  titleDetail?: string;
+  subtitle?: string | null;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Shown below the subtitle. */
+  children?: ReactNode;
+  /** A separate control at the end of the row, outside its pressable area. */
+  accessory?: ReactNode;
+  onPress?: () => void;
+  pressableProps?: PressableProps;
+};
+
+export function ListRow({
+  title,
+  titleColor,
+  titleDetail,
+  subtitle,
+  leading,
+  trailing,
+  children,
+  accessory,
+  onPress,
+  pressableProps,
+}: ListRowProps): ReactElement {
+  const className = `min-h-[60px] flex-1 flex-row items-center gap-3 py-2.5 pl-4 ${
+    accessory ? '' : 'pr-4'
+  }`;
+  const content = (
+    <>
+      {leading}
+      <View className="flex-1">
+        <View className="flex-row items-center gap-2">
+          <Text variant="title" color={titleColor} className="flex-1">
+            {title}
+          </Text>
+          {titleDetail ? <Text variant="captionStrong">{titleDetail}</Text> : null}
+        </View>
+        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        {children}
+      </View>
+      {trailing}
+    </>
+  );
+  return (
+    <View className="flex-row items-center">
+      {onPress ? (
+        <Pressable
+          role="button"
+          onPress={() => onPress()}
+          className={`active:opacity-60 ${className}`}
+          {...pressableProps}>
+          {content}
+        </Pressable>
+      ) : (
+        <View className={className}>{content}</View>
+      )}
+      {accessory}
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { TEXT_STYLES, type ColorName, type TextVariant } from '@/theme/tokens';
+import { useColors } from '@/theme/useColors';
+
+export const MAX_FONT_SCALE = 2;
+/** For text in a control or bar of fixed size. */
+export const COMPACT_FONT_SCALE = 1.3;
+
+type TextProps = NativeTextProps & {
+  variant?: TextVariant;
+  color?: ColorName;
+  /** Limits the font scale to COMPACT_FONT_SCALE. */
+  isCompact?: boolean;
+};
+
+export function Text({
+  variant = 'body',
+  color,
+  isCompact,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const colors = useColors();
+  const defaultColor = variant === 'caption' ? 'textMuted' : 'text';
+  return (
+    <NativeText
+      maxFontSizeMultiplier={isCompact ? COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+      style={[TEXT_STYLES[variant], { color: colors[color ?? defaultColor] }, style]}
+      {...props}
+    />
+  );
+}
