@@ -1,0 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/common/Button';
+import { Card, CardSegment } from '@/components/common/Card';
+import { IconButton } from '@/components/common/IconButton';
+import { SectionTitle } from '@/components/common/SectionTitle';
+import { ChemicalChecksNotice } from '@/components/laundry/ChemicalChecksNotice';
+import { BottomBar } from '@/components/layout/Page';
+import {
+  getLongPressDragProps,
+  ReorderableList,
+  type ReorderableRow,
+} from '@/components/layout/ReorderableList';
+import type { Bath } from '@/domain/bath';
+import { moveBath } from '@/domain/editing/editBaths';
+import { PROGRAM_FULL_MESSAGE } from '@/domain/format/labels';
+import { MAX_BATH_COUNT } from '@/domain/limits';
+import type { EditableProgram } from '@/domain/program';
+import type { ProgramSet } from '@/domain/programSet';
+import { validateBaths } from '@/domain/validation/validateProgram';
+import { appendBath, createEditDraft, type WizardStep } from '@/domain/wizardDraft';
+import { BathRow } from '../../../components/BathRow';
+import { DoseList } from '../../../components/DoseList';
+import { IssueNotices } from '../../../components/IssueNotices';
+import { TimelineChart } from '../../../components/timeline/TimelineChart';
+import { useUpdateBaths } from '../../../hooks/useUpdateBaths';
+import { BathActions } from './BathActions';
+
+export function BathList({
+  set,
+  program,
+}: {
+  set: ProgramSet;
+  program: EditableProgram;
+}): ReactElement {
+  const navigation = useNavigation();
+  const updateBaths = useUpdateBaths(program);
+  const [menuBath, setMenuBath] = useState<Bath | null>(null);
+  const { baths } = program;
+  const isProgramFull = baths.length === MAX_BATH_COUNT;
+
+  function openBath(bathIndex: number, step: WizardStep): void {
+    navigation.navigate('Wizard', { draft: createEditDraft(program, bathIndex, step) });
+  }
+
+  function addBath(): void {
+    navigation.navigate('Wizard', { draft: appendBath(createEditDraft(program, 0, 'fill')) });
+  }
+
+  function renderRow(row: ReorderableRow<Bath>): ReactElement {
+    const bath = row.item;
+    return (
+      <CardSegment isFirst={row.index === 0} isLast={row.index === baths.length - 1}>
+        <BathRow
+          bath={bath}
+          onPress={() => openBath(bath.index, 'review')}
+          pressableProps={getLongPressDragProps(row)}
+          accessory={
+            <IconButton
+              icon="ellipsis-vertical"
+              label={`Actions for bath ${bath.index + 1}`}
+              onPress={() => setMenuBath(bath)}
+            />
+          }>
+          <DoseList dosing={bath.dosing} channelAssignments={set.channelAssignments} />
+        </BathRow>
+      </CardSegment>
+    );
+  }
+
+  const header = (
+    <>
+      <Card>
+        <TimelineChart baths={baths} />
+      </Card>
+      <IssueNotices
+        issues={validateBaths(baths, set)}
+        baths={baths}
+        onOpenIssue={issue => openBath(issue.bathIndex, issue.phase)}
+      />
+      <ChemicalChecksNotice set={set} baths={baths} />
+      <SectionTitle
+        title="Baths"
+        detail={`${baths.length} of ${MAX_BATH_COUNT} · Hold a bath to drag it`}
+      />
+    </>
+  );
+  return (
+    <>
+      <ReorderableList
+        items={baths}
+        renderRow={renderRow}
+        onMove={(fromIndex, toIndex) =>
+          updateBaths.execute(storedBaths => moveBath(storedBaths, fromIndex, toIndex))
+        }
+        hasMoveFailed={updateBaths.isError}
+        header={header}
+      />
+      <BottomBar hint={isProgramFull ? PROGRAM_FULL_MESSAGE : null}>
+        <Button
+          icon="add"
+          label="Add bath"
+          isDisabled={isProgramFull}
+          onPress={addBath}
+          flexGrow={1}
+        />
+      </BottomBar>
+      {menuBath && (
+        <BathActions program={program} bath={menuBath} onClose={() => setMenuBath(null)} />
+      )}
+    </>
+  );
+}

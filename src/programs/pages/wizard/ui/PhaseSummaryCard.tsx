@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { LinkRow } from '@/components/common/ActionRow';
+import { RowCard } from '@/components/common/Card';
+import type { IconName } from '@/components/common/Icon';
+import { BATH_PHASES, type Bath, type BathPhase } from '@/domain/bath';
+import type { ChannelAssignment } from '@/domain/channelAssignment';
+import { summarizeDosing } from '@/domain/format/describeBath';
+import {
+  AGITATION_LABELS,
+  DRAIN_TYPE_LABELS,
+  FILL_TYPE_LABELS,
+  PHASE_LABELS,
+} from '@/domain/format/labels';
+import { formatRpm, formatTemperature, joinDetails } from '@/domain/format/quantities';
+import { useSettings } from '@/hooks/useSettings';
+import { DoseList } from '../../../components/DoseList';
+import { FILL_TYPE_DETAILS } from './phaseOptions';
+
+type PhaseSummaryCardProps = {
+  bath: Bath;
+  channelAssignments: ChannelAssignment[];
+  onOpenPhase: (phase: BathPhase) => void;
+};
+
+export function PhaseSummaryCard({
+  bath,
+  channelAssignments,
+  onOpenPhase,
+}: PhaseSummaryCardProps): ReactElement {
+  const { unitSystem } = useSettings();
+  const summaries: Record<BathPhase, { icon: IconName; title: string }> = {
+    fill: { icon: FILL_TYPE_DETAILS[bath.fillType].icon, title: FILL_TYPE_LABELS[bath.fillType] },
+    level: { icon: 'water-outline', title: `${bath.levelPct}%` },
+    temperature: { icon: 'thermometer-outline', title: formatTemperature(bath.tempC, unitSystem) },
+    agitation: {
+      icon: 'sync-outline',
+      title: formatMotion(AGITATION_LABELS[bath.agitationId], bath.rpmWash, bath.durationMin),
+    },
+    dosing: { icon: 'flask-outline', title: summarizeDosing(bath.dosing) },
+    drain: {
+      icon: 'funnel-outline',
+      title: formatMotion(DRAIN_TYPE_LABELS[bath.drainType], bath.spinRpm, bath.spinDurationMin),
+    },
+  };
+  return (
+    <RowCard>
+      {BATH_PHASES.map(phase => (
+        <LinkRow
+          key={phase}
+          {...summaries[phase]}
+          subtitle={PHASE_LABELS[phase]}
+          onPress={() => onOpenPhase(phase)}>
+          {phase === 'dosing' && (
+            <DoseList dosing={bath.dosing} channelAssignments={channelAssignments} />
+          )}
+        </LinkRow>
+      ))}
+    </RowCard>
+  );
+}
+
+function formatMotion(label: string, rpm: number | null, durationMin: number | null): string {
+  return joinDetails([
+    label,
+    rpm === null ? null : formatRpm(rpm),
+    durationMin === null ? null : `${durationMin} min`,
+  ]);
+}
