@@ -1,0 +1,50 @@
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { ReorderableList, type ReorderableRow } from '@/components/layout/ReorderableList';
+import { moveSlot } from '@/domain/editing/editPrograms';
+import { SLOTS } from '@/domain/limits';
+import type { Program } from '@/domain/program';
+import { findProgram, type ProgramSet } from '@/domain/programSet';
+import { useUpdateSet } from '@/hooks/useProgramSets';
+import { ProgramActions } from '@/programs/components/ProgramActions';
+import { SetOverview } from './SetOverview';
+import { SlotRow } from './SlotRow';
+
+export function SlotList({ set }: { set: ProgramSet }): ReactElement {
+  const { id: setId, modelCode, channelAssignments } = set;
+  const { execute: updateSet, isError } = useUpdateSet(setId);
+  const [menuProgram, setMenuProgram] = useState<Program | null>(null);
+  const slotPrograms = useMemo(() => SLOTS.map(slot => findProgram(set, slot)), [set]);
+
+  // Stable callbacks let the list re-render only the rows whose program changed.
+  const handleMove = useCallback(
+    (fromIndex: number, toIndex: number) =>
+      updateSet(storedSet => moveSlot(storedSet, SLOTS[fromIndex], SLOTS[toIndex])),
+    [updateSet]
+  );
+  const renderRow = useCallback(
+    (row: ReorderableRow<Program | null>) => (
+      <SlotRow
+        row={row}
+        setId={setId}
+        context={{ modelCode, channelAssignments }}
+        onOpenMenu={setMenuProgram}
+      />
+    ),
+    [setId, modelCode, channelAssignments]
+  );
+
+  return (
+    <>
+      <ReorderableList
+        items={slotPrograms}
+        renderRow={renderRow}
+        onMove={handleMove}
+        hasMoveFailed={isError}
+        header={<SetOverview set={set} />}
+      />
+      {menuProgram && (
+        <ProgramActions set={set} program={menuProgram} onClose={() => setMenuProgram(null)} />
+      )}
+    </>
+  );
+}

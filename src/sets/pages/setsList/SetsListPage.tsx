@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { IconButton } from '@/components/common/IconButton';
+import { LoadingView } from '@/components/common/StatusView';
+import { StorageErrorView } from '@/components/common/StorageErrorView';
+import { BrandMark } from '@/components/laundry/BrandMark';
+import { Header } from '@/components/layout/Header';
+import { Page } from '@/components/layout/Page';
+import { formatCount } from '@/domain/format/quantities';
+import { createProgramSet } from '@/domain/programSet';
+import { useAddSet, useSetIndex } from '@/hooks/useProgramSets';
+import { SetDetailsSheet, type SetDetails } from '../../components/SetDetailsSheet';
+import { usePickSetFile } from '../../hooks/usePickSetFile';
+import { NoSetsView } from './ui/NoSetsView';
+import { SetList } from './ui/SetList';
+
+export function SetsListPage(): ReactElement {
+  const navigation = useNavigation();
+  const index = useSetIndex();
+  const addSet = useAddSet();
+  const pickSetFile = usePickSetFile();
+  const [isCreateOpen, setIsCreateOpen] = useState(false);
+  const entries = index.data ?? [];
+
+  function handleCreate(details: SetDetails): void {
+    const content = { ...details, modelCode: null, channelAssignments: [], programs: [] };
+    addSet.execute(createProgramSet(content, 'local'), set => {
+      setIsCreateOpen(false);
+      navigation.navigate('SetEditor', { setId: set.id });
+    });
+  }
+
+  return (
+    <Page>
+      <Header
+        title="Washwright"
+        subtitle={
+          entries.length > 0
+            ? formatCount(entries.length, 'program set')
+            : 'Works without a network'
+        }
+        leading={<BrandMark />}
+        trailing={
+          <IconButton
+            variant="header"
+            icon="download-outline"
+            label="Import a set"
+            onPress={pickSetFile.execute}
+          />
+        }
+      />
+      {index.isPending && <LoadingView />}
+      {index.isError && (
+        <StorageErrorView title="Your sets can’t be listed" onRetry={index.refetch} />
+      )}
+      {index.data?.length === 0 && (
+        <NoSetsView onCreate={() => setIsCreateOpen(true)} onImport={pickSetFile.execute} />
+      )}
+      {entries.length > 0 && <SetList entries={entries} onCreate={() => setIsCreateOpen(true)} />}
+      {isCreateOpen && (
+        <SetDetailsSheet
+          title="New program set"
+          subtitle="One set for each site or machine"
+          submitLabel="Create set"
+          initialDetails={{ name: '', siteNote: '' }}
+          onSubmit={handleCreate}
+          onClose={() => setIsCreateOpen(false)}
+        />
+      )}
+    </Page>
+  );
+}
