@@ -1,0 +1,110 @@
+import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import { Button } from '@/components/common/Button';
+import { DiscardDialog } from '@/components/common/ConfirmDialog';
+import { IconButton } from '@/components/common/IconButton';
+import { SectionTitle } from '@/components/common/SectionTitle';
+import { Header } from '@/components/layout/Header';
+import { BottomBar, Page, PageContent } from '@/components/layout/Page';
+import { getErrorCode } from '@/controller/controllerError';
+import { formatTime } from '@/domain/format/dates';
+import { findChangedParams, type ControllerParams } from '@/domain/maintenance';
+import { FormValidityContext, useFormValidity } from '@/hooks/useFormValidity';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { ControllerErrorNotice } from '../../components/ControllerErrorView';
+import { CountersCard } from '../../components/CountersCard';
+import { useDeviceRecord } from '../../hooks/useDeviceRecord';
+import { useMachine, useMachineName } from '../../hooks/useMachine';
+import { useMachineRefresh } from '../../hooks/useMachineRefresh';
+import { useSaveParams, type SaveOutcome } from '../../hooks/useSaveParams';
+import { useConnectionStore } from '../../store/machineStores';
+import { ParamsForm } from './ui/ParamsForm';
+import { SaveOutcomeNotice } from './ui/SaveOutcomeNotice';
+
+export function MaintenancePage(): ReactElement {
+  const { adapter, snapshot } = useMachine();
+  const machineName = useMachineName();
+  const connection = useConnectionStore(state => state.connection);
+  const { previousSnapshot } = useDeviceRecord(adapter.deviceId);
+  const refresh = useMachineRefresh();
+  const saveParams = useSaveParams();
+  const { hasInvalidField, registerInvalidField } = useFormValidity();
+  const [edits, setEdits] = useState<Partial<ControllerParams>>({});
+  const [outcome, setOutcome] = useState<SaveOutcome | null>(null);
+  const [isDiscardOpen, setIsDiscardOpen] = useState(false);
+
+  const params = { ...snapshot, ...edits };
+  const hasChanges = findChangedParams(params, snapshot).length > 0;
+  const leavePage = useLeaveGuard(hasChanges, () => setIsDiscardOpen(true));
+  const refreshErrorCode = refresh.isError ? getErrorCode(refresh.error) : null;
+  const linkErrorCode = connection.status === 'failed' ? connection.errorCode : refreshErrorCode;
+  const unchangedHint = hasChanges || outcome ? null : 'Change a parameter to save it.';
+
+  function handleEdit(changes: Partial<ControllerParams>): void {
+    setEdits({ ...edits, ...changes });
+    setOutcome(null);
+  }
+
+  function handleSave(): void {
+    Keyboard.dismiss();
+    setOutcome(null);
+    saveParams.execute(edits, newOutcome => {
+      setOutcome(newOutcome);
+      // Edits made while the save was running are kept.
+      setEdits(currentEdits =>
+        newOutcome === 'saved' && currentEdits === edits ? {} : currentEdits
+      );
+    });
+  }
+
+  return (
+    <Page>
+      <Header
+        title="Maintenance"
+        subtitle={`${machineName} · ${
+          refresh.isFetching ? 'Reading…' : `Read at ${formatTime(snapshot.readAt)}`
+        }`}
+        trailing={
+          <IconButton
+            variant="header"
+            icon="refresh"
+            label="Read again"
+            isDisabled={refresh.isFetching || saveParams.isPending}
+            onPress={refresh.refetch}
+          />
+        }
+      />
+      <PageContent>
+        {linkErrorCode && !outcome && <ControllerErrorNotice errorCode={linkErrorCode} />}
+        <SectionTitle title="Counters" />
+        <CountersCard snapshot={snapshot} previousSnapshot={previousSnapshot} />
+        <SectionTitle title="Parameters" />
+        <FormValidityContext value={registerInvalidField}>
+          <ParamsForm params={params} savedParams={snapshot} onChange={handleEdit} />
+        </FormValidityContext>
+      </PageContent>
+      <BottomBar
+        hint={hasInvalidField ? 'Correct the marked value to save.' : unchangedHint}
+        notice={
+          outcome && (
+            <SaveOutcomeNotice outcome={outcome} params={params} readBackParams={snapshot} />
+          )
+        }>
+        <Button
+          label="Save to machine"
+          isDisabled={!hasChanges || hasInvalidField}
+          isLoading={saveParams.isPending}
+          onPress={handleSave}
+          flexGrow={1}
+        />
+      </BottomBar>
+      {isDiscardOpen && (
+        <DiscardDialog
+          message="The edited parameters have not been saved to the machine."
+          onDiscard={leavePage}
+          onCancel={() => setIsDiscardOpen(false)}
+        />
+      )}
+    </Page>
+  );
+}

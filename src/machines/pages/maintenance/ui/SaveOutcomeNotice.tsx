@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { Notice, type NoticeProps } from '@/components/common/Notice';
+import { formatParam, PARAM_LABELS } from '@/domain/format/describeMaintenance';
+import { findChangedParams, type ControllerParams } from '@/domain/maintenance';
+import type { UnitSystem } from '@/domain/units';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useSettings } from '@/hooks/useSettings';
+import { ERROR_TEXTS } from '../../../components/errorTexts';
+import type { SaveOutcome } from '../../../hooks/useSaveParams';
+
+type SaveOutcomeNoticeProps = {
+  outcome: SaveOutcome;
+  params: ControllerParams;
+  readBackParams: ControllerParams;
+};
+
+export function SaveOutcomeNotice(props: SaveOutcomeNoticeProps): ReactElement {
+  const notice = describeOutcome(props, useSettings().unitSystem);
+  useAnnouncement(`${notice.title} ${notice.message}`);
+  return <Notice {...notice} />;
+}
+
+function describeOutcome(
+  { outcome, params, readBackParams }: SaveOutcomeNoticeProps,
+  unitSystem: UnitSystem
+): NoticeProps {
+  if (outcome === 'saved') {
+    return {
+      tone: 'success',
+      title: 'Saved and read back.',
+      message: 'The machine confirms these values.',
+    };
+  }
+  const { title, advice } = ERROR_TEXTS[outcome];
+  if (outcome === 'VERIFICATION_FAILED') {
+    const mismatches = findChangedParams(params, readBackParams).map(
+      name =>
+        `${PARAM_LABELS[name]} is ${formatParam(
+          readBackParams,
+          name,
+          unitSystem
+        )}, not ${formatParam(params, name, unitSystem)}.`
+    );
+    return { tone: 'danger', title: `${title}.`, message: [...mismatches, advice].join(' ') };
+  }
+  const machineState =
+    outcome === 'MACHINE_RUNNING' ? 'Nothing was saved.' : 'The change is not confirmed.';
+  return { tone: 'danger', title: `${title}.`, message: `${machineState} ${advice}` };
+}

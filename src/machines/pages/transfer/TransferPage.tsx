@@ -1,0 +1,36 @@
+import { useEffect, type ReactElement } from 'react';
+import { Page } from '@/components/layout/Page';
+import { useShowToast } from '@/hooks/overlay.store';
+import type { PageProps } from '@/navigation/routes';
+import { useTransferStore } from '../../store/machineStores';
+import { isRunning } from '../../store/transfer.store';
+import { TransferDone } from './ui/TransferDone';
+import { TransferFailed } from './ui/TransferFailed';
+import { TransferRunning } from './ui/TransferRunning';
+
+export function TransferPage({ navigation }: PageProps<'Transfer'>): ReactElement {
+  const transfer = useTransferStore(state => state.transfer);
+  const showToast = useShowToast();
+
+  // Two results lead back to the review: a finished backup, and a write plan that is out of date.
+  useEffect(() => {
+    if (transfer.status === 'done' && transfer.job.type === 'backup') {
+      navigation.goBack();
+    } else if (
+      transfer.status === 'failed' &&
+      transfer.job.type === 'write' &&
+      transfer.errorCode === 'REVISION_MISMATCH'
+    ) {
+      navigation.replace('WriteReview', { setId: transfer.job.set.id });
+      showToast('The machine or the set changed since your review. Check the changes again.');
+    }
+  }, [navigation, showToast, transfer]);
+
+  return (
+    <Page>
+      {isRunning(transfer) && <TransferRunning {...transfer} />}
+      {transfer.status === 'done' && <TransferDone {...transfer} />}
+      {transfer.status === 'failed' && <TransferFailed {...transfer} />}
+    </Page>
+  );
+}

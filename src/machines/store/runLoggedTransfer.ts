@@ -1,0 +1,60 @@
+import { v4 as createUuid } from 'uuid';
+import { getErrorCode } from '@/controller/controllerError';
+import type { TransferLog } from '@/domain/transferLog';
+import { ERROR_TEXTS } from '../components/errorTexts';
+import type { Adapter } from './machine';
+import { saveRecord, type StoreDependencies } from './storeDependencies';
+
+type LoggedTransfer<Result> = {
+  direction: TransferLog['direction'];
+  adapter: Adapter;
+  set: { id: string; name: string } | null;
+  runTransfer: () => Promise<Result>;
+  /** The fields of the log that only the result can supply. */
+  getResultFields?: (result: Result) => Partial<TransferLog>;
+};
+
+/** Runs a transfer with the screen kept on, logs it, and signals its result with a haptic tap. */
+export async function runLoggedTransfer<Result>(
+  dependencies: StoreDependencies,
+  transfer: LoggedTransfer<Result>
+): Promise<Result> {
+  const { haptics, keepAwake } = dependencies.services;
+  const log: TransferLog = {
+    id: createUuid(),
+    deviceId: transfer.adapter.deviceId,
+    deviceName: transfer.adapter.name,
+    setId: transfer.set?.id ?? null,
+    setName: transfer.set?.name ?? null,
+    direction: transfer.direction,
+    state: 'running',
+    error: null,
+    programCount: 0,
+    startedAt: new Date().toISOString(),
+    endedAt: null,
+  };
+
+  function endLog(fields: Partial<TransferLog>): void {
+    const endedLog = { ...log, ...fields, endedAt: new Date().toISOString() };
+    saveRecord(dependencies, dependencies.repositories.logs.saveLog(endedLog));
+    haptics.triggerFeedback(endedLog.state === 'done' ? 'success' : 'error');
+  }
+
+  keepAwake.setEnabled(true);
+  try {
+    await saveRecord(dependencies, dependencies.repositories.logs.saveLog(log));
+    const result = await transfer.runTransfer();
+    endLog({ state: 'done', ...transfer.getResultFields?.(result) });
+    return result;
+  } catch (error) {
+    const errorCode = getErrorCode(error);
+    endLog(
+      errorCode === 'CANCELLED'
+        ? { state: 'cancelled' }
+        : { state: 'failed', error: ERROR_TEXTS[errorCode].title }
+    );
+    throw error;
+  } finally {
+    keepAwake.setEnabled(false);
+  }
+}
