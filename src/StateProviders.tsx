@@ -1,0 +1,71 @@
+import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { createOverlayStore, OverlayStoreContext, type OverlayStore } from '@/hooks/overlay.store';
+import { createQueryClient } from '@/hooks/queryClient';
+import { RepositoriesContext } from '@/hooks/useRepositories';
+import {
+  createMachineStores,
+  MachineStoresContext,
+  type MachineStores,
+} from '@/machines/store/machineStores';
+import { saveRecord, type StoreDependencies } from '@/machines/store/storeDependencies';
+import type { Services } from '@/services/services';
+import { ServicesContext } from '@/services/useServices';
+import { createImportStore, ImportStoreContext, type ImportStore } from '@/sets/store/import.store';
+import { createRepositories } from '@/storage/repositories';
+
+type AppState = {
+  dependencies: StoreDependencies;
+  queryClient: QueryClient;
+  overlayStore: OverlayStore;
+  importStore: ImportStore;
+  machineStores: MachineStores;
+};
+
+/** Owns all of the app's state. None of it is global, so each mount is a fresh start. */
+export function StateProviders({
+  services,
+  children,
+}: {
+  services: Services;
+  children: ReactNode;
+}): ReactElement {
+  const [{ dependencies, queryClient, overlayStore, importStore, machineStores }] = useState(() =>
+    createAppState(services)
+  );
+
+  useEffect(() => {
+    saveRecord(dependencies, dependencies.repositories.logs.failInterruptedLogs());
+  }, [dependencies]);
+
+  return (
+    <ServicesContext value={services}>
+      <RepositoriesContext value={dependencies.repositories}>
+        <QueryClientProvider client={queryClient}>
+          <OverlayStoreContext value={overlayStore}>
+            <ImportStoreContext value={importStore}>
+              <MachineStoresContext value={machineStores}>{children}</MachineStoresContext>
+            </ImportStoreContext>
+          </OverlayStoreContext>
+        </QueryClientProvider>
+      </RepositoriesContext>
+    </ServicesContext>
+  );
+}
+
+function createAppState(services: Services): AppState {
+  const overlayStore = createOverlayStore();
+  const showError = overlayStore.getState().showToast;
+  const queryClient = createQueryClient(showError);
+  const repositories = createRepositories(services.storage, (key, value) =>
+    queryClient.setQueryData([key], value)
+  );
+  const dependencies = { services, repositories, showError };
+  return {
+    dependencies,
+    queryClient,
+    overlayStore,
+    importStore: createImportStore(),
+    machineStores: createMachineStores(dependencies),
+  };
+}
