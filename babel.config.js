@@ -5,7 +5,7 @@ const projectDirectories = ['src', 'dev', 'test'].map(name => path.join(__dirnam
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
-    ['module-resolver', { alias: { '@': path.join(__dirname, 'src') } }],
+    ['module-resolver', { alias: { '@': './src' } }],
     // zod uses `export * as`, which the React Native preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
   ],

@@ -1,3 +1,5 @@
+import { BLE_ERROR_CODES, IOS_STALE_PAIRING_CODE } from '@/controller/ble/bleManagerApi';
+
 type PlatformCodes = { androidErrorCode?: number; iosErrorCode?: number };
 
 /** Has the fields of react-native-ble-plx's BleError. */
@@ -12,4 +14,14 @@ export class FakeBleError extends Error {
     this.androidErrorCode = platformCodes.androidErrorCode ?? null;
     this.iosErrorCode = platformCodes.iosErrorCode ?? null;
   }
+}
+
+export function createGatt133Error(): FakeBleError {
+  return new FakeBleError(BLE_ERROR_CODES.deviceDisconnected, { androidErrorCode: 133 });
+}
+
+export function createStalePairingError(): FakeBleError {
+  return new FakeBleError(BLE_ERROR_CODES.deviceConnectionFailed, {
+    iosErrorCode: IOS_STALE_PAIRING_CODE,
+  });
 }

@@ -9,6 +9,8 @@ import { FakeBleError } from './FakeBleError';
 import { FakeRadioLink } from './FakeRadioLink';
 import type { LinkProfile } from './linkProfiles';
 
+export const DEFAULT_CONNECT_DELAY_MS = 300;
+
 export type DisconnectSignal = 'writeRejection' | 'monitorError' | 'disconnectEvent';
 
 export type PeripheralDefinition = {
@@ -28,9 +30,9 @@ export class FakePeripheral {
   monitorListener: BleListener<Notification> | null = null;
   isDiscovered = false;
   connectAttemptCount = 0;
-  connectDelayMs = 300;
-  /** Each connection attempt removes the first error and fails with it. */
-  connectErrors: FakeBleError[] = [];
+  connectDelayMs = DEFAULT_CONNECT_DELAY_MS;
+  /** Returns the error with which a connection attempt fails, or null. */
+  getConnectError: (attemptCount: number) => FakeBleError | null = () => null;
   /** Makes the read that triggers pairing fail, as when the user declines the prompt. */
   isPairingDeclined = false;
   /** The library reports one disconnect three times, in no fixed order. */
@@ -68,7 +70,7 @@ export class FakePeripheral {
         reject(new FakeBleError(BLE_ERROR_CODES.operationCancelled));
       };
     });
-    const error = this.connectErrors.shift();
+    const error = this.getConnectError(this.connectAttemptCount);
     if (error) {
       this.emitDisconnectEvent();
       throw error;
@@ -106,6 +108,7 @@ export class FakePeripheral {
     this.controller.setPort({
       sendFrame: frame => radioLink.notifyFrame(frame),
       getUnsentFrameCount: () => radioLink.getUnsentFrameCount(),
+      flushFrames: () => radioLink.deliverNotifications(Infinity),
       dropConnection: () => this.disconnect(),
     });
   }

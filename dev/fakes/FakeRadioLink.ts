@@ -56,6 +56,12 @@ export class FakeRadioLink {
     return this.downlinkQueue.filter(entry => entry.isLastOfFrame).length;
   }
 
+  deliverNotifications(maxPacketCount: number): void {
+    for (const { packet } of this.downlinkQueue.splice(0, maxPacketCount)) {
+      this.receivers.deliverToPhone(packet);
+    }
+  }
+
   close(): void {
     this.isClosed = true;
     clearTimeout(this.eventTimer);
@@ -74,9 +80,7 @@ export class FakeRadioLink {
 
   private runConnectionEvent(): void {
     this.eventTimer = undefined;
-    for (const { packet } of this.downlinkQueue.splice(0, this.profile.packetsPerEvent)) {
-      this.receivers.deliverToPhone(packet);
-    }
+    this.deliverNotifications(this.profile.packetsPerEvent);
     for (const packet of this.uplinkQueue.splice(0, this.profile.packetsPerEvent)) {
       this.receivers.deliverToController(packet);
       if (this.isClosed) {

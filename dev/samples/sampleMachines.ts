@@ -3,7 +3,6 @@ import { updateBath } from '@/domain/editing/editBaths';
 import { setDoseDuration } from '@/domain/editing/editDosing';
 import type { Counters } from '@/domain/maintenance';
 import type { ProgramContent } from '@/domain/program';
-import { FakePeripheral } from '../fakes/FakePeripheral';
 import { ControllerSimulator } from '../simulator/ControllerSimulator';
 import { createSamplePrograms, getModel } from './sampleSets';
 
@@ -13,24 +12,18 @@ export function createController(
   modelCode: string,
   programs: ProgramContent[] = []
 ): ControllerSimulator {
-  const model = getModel(modelCode);
-  const controller = new ControllerSimulator({ modelId: model.modelId });
-  programs.forEach(program =>
-    controller.memory.setRecord(program.slot, encodeProgram(program, model))
-  );
+  const controller = new ControllerSimulator({ modelId: getModel(modelCode).modelId });
+  storePrograms(controller, modelCode, programs);
   return controller;
 }
 
-/** Names the controllers "Washer 1", "Washer 2", …, each with a weaker signal than the last. */
-export function createPeripherals(controllers: ControllerSimulator[]): FakePeripheral[] {
-  return controllers.map(
-    (controller, index) =>
-      new FakePeripheral({
-        id: `C4:7F:51:0A:7F:3${index + 1}`,
-        name: `Washer ${index + 1}`,
-        rssi: -52 - index * 16,
-        controller,
-      })
+export function storePrograms(
+  { memory }: ControllerSimulator,
+  modelCode: string,
+  programs: ProgramContent[]
+): void {
+  programs.forEach(program =>
+    memory.setRecord(program.slot, encodeProgram(program, getModel(modelCode)))
   );
 }
 

@@ -26,6 +26,7 @@ type Fault = { type: FaultType; matchesRequest: (request: ReceivedRequest) => bo
 export type SimulatorPort = {
   sendFrame(bytes: Uint8Array): void;
   getUnsentFrameCount(): number;
+  flushFrames(): void;
   dropConnection(): void;
 };
 
@@ -96,6 +97,8 @@ export class ControllerSimulator {
 
     switch (fault?.type) {
       case 'disconnect':
+        // The responses to earlier requests still arrive, so the transfer stops exactly here.
+        this.port?.flushFrames();
         return this.dropConnection();
       case 'powerLoss':
         return this.cutPower();
