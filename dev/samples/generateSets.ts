@@ -55,7 +55,7 @@ export function generateMaximumSet(seed: number): SetContent {
     })),
     programs: SLOTS.map(slot => ({
       slot,
-      name: createLongName(slot, 'Workwear, heavily soiled'),
+      name: createLongName(slot, 'Workwear decontamination'),
       baths: listIntegers(RANGES.bathIndex).map(index =>
         generateMaximumBath(index, getRandomInteger)
       ),
@@ -88,7 +88,7 @@ function generateMaximumBath(index: number, getRandomInteger: GetRandomInteger):
 }
 
 function createLongName(prefixNumber: number, text: string): string {
-  return `${prefixNumber} ${text}`.slice(0, MAX_NAME_LENGTH).replace(/ $/, 's');
+  return `${prefixNumber} ${text}`.slice(0, MAX_NAME_LENGTH);
 }
 
 /** A Park–Miller generator: the same seed gives the same sequence on every run. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Dose } from './dosing';
 import { CHANNELS, MAX_NAME_LENGTH, RANGES } from './limits';
 import { createIntegerSchema, createNameSchema, createUniqueArraySchema } from './schemaBuilders';
 
@@ -46,10 +47,7 @@ export function getChannelName(assignments: ChannelAssignment[], channel: number
 }
 
 /** Returns null unless the user entered a measured pump flow for the channel. */
-export function calculateDoseVolumeMl(
-  assignments: ChannelAssignment[],
-  dose: { channel: number; durationSec: number }
-): number | null {
+export function calculateDoseVolumeMl(assignments: ChannelAssignment[], dose: Dose): number | null {
   const flowRateMlPerMin = findAssignment(assignments, dose.channel)?.flowRateMlPerMin;
   return flowRateMlPerMin ? (flowRateMlPerMin * dose.durationSec) / 60 : null;
 }

@@ -21,8 +21,10 @@ export const dosingSchema = z.object({
 });
 export type Dosing = z.infer<typeof dosingSchema>;
 
-/** The interval in which one channel's output is on, measured from the start of the bath. */
-export type DoseInterval = { channel: number; startSec: number; durationSec: number };
+export type Dose = { channel: number; durationSec: number };
+
+/** startSec is measured from the start of the bath. */
+export type DoseInterval = Dose & { startSec: number };
 
 export const NO_DOSING: Dosing = { mode: 'parallel', parallelSec: 0, steps: [] };
 

@@ -1,4 +1,5 @@
 import type { Bath } from './bath';
+import { getDoseIntervals, listDosedChannels, type Dose } from './dosing';
 
 export type ProgramTotals = {
   /** Excludes filling, heating and spinning. */
@@ -23,6 +24,16 @@ export function calculateProgramTotals(baths: Bath[]): ProgramTotals {
 
 export function calculateBathTimeMin(baths: Pick<Bath, 'durationMin'>[]): number {
   return sumValues(baths.map(bath => bath.durationMin));
+}
+
+export function sumDosesByChannel(baths: Bath[]): Dose[] {
+  const doses = baths.flatMap(bath => getDoseIntervals(bath.dosing));
+  return listDosedChannels(baths).map(channel => ({
+    channel,
+    durationSec: sumValues(
+      doses.filter(dose => dose.channel === channel).map(dose => dose.durationSec)
+    ),
+  }));
 }
 
 function sumValues(values: number[]): number {

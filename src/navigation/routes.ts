@@ -21,8 +21,10 @@ export type StackParamList = {
   /** With a setId, a successful connection continues to the review of that set. */
   Connect: { setId?: string };
   Machine: { setId?: string };
-  WriteReview: { setId: string };
-  Transfer: undefined;
+  /** originalSetId is present if setId is a copy made for the machine's model. */
+  WriteReview: { setId: string; originalSetId?: string };
+  /** A write keeps the parameters of its review; a read has none. */
+  Transfer: StackParamList['WriteReview'] | undefined;
   Maintenance: undefined;
   MachineRecord: { deviceId: string };
 };

@@ -9,13 +9,13 @@ export function createCssVariables(scheme: ColorScheme): Record<string, string> 
   );
 }
 
-export function createPaperTheme(scheme: ColorScheme, isMotionReduced: boolean): MD3Theme {
+export function createPaperTheme(scheme: ColorScheme): MD3Theme {
   const baseTheme = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const colors = COLORS[scheme];
   const { surface } = colors;
   return {
     ...baseTheme,
-    animation: { scale: isMotionReduced ? 0 : 1 },
+
     fonts: configureFonts({
       config: { fontFamily: FONT_FAMILIES.regular, fontWeight: undefined, letterSpacing: 0 },
     }),

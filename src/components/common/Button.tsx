@@ -64,7 +64,7 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: RADII.control },
+  button: { borderRadius: RADII.control, justifyContent: 'center' },
   regular: { minHeight: SIZES.button, paddingHorizontal: 8 },
   small: { minHeight: SIZES.touchTarget, paddingHorizontal: 6 },
 });

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Text } from './Text';
+
+const NARROW_SCREEN_WIDTH = 380;
 
 type ChoiceChipsProps<Value extends string> = {
   label: string;
@@ -19,6 +21,9 @@ export function ChoiceChips<Value extends string>({
   selectedValue,
   onChange,
 }: ChoiceChipsProps<Value>): ReactElement {
+  // Seven touch targets fit on one line of a regular screen, and wrap as four and three otherwise.
+  const minWidthClass =
+    useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 'min-w-[25%]' : 'min-w-touch';
   return (
     <View role="radiogroup" aria-label={label} className="-m-0.5 flex-row flex-wrap">
       {values.map(value => {
@@ -29,9 +34,9 @@ export function ChoiceChips<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(value)}
-            className="min-w-touch grow p-0.5 active:opacity-60">
+            className={`grow p-0.5 active:opacity-60 ${minWidthClass}`}>
             <View
-              className={`min-h-touch items-center justify-center rounded-control px-3 ${
+              className={`min-h-touch items-center justify-center rounded-control px-2.5 ${
                 isSelected ? 'bg-primary' : 'bg-surfaceMuted'
               }`}>
               <Text isCompact variant="label" color={isSelected ? 'onPrimary' : 'text'}>

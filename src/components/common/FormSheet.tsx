@@ -3,6 +3,7 @@ import { FormValidityContext, useFormValidity } from '@/hooks/useFormValidity';
 import { Button } from './Button';
 import { DiscardDialog } from './ConfirmDialog';
 import { Sheet, SheetContent, type SheetProps } from './Sheet';
+import { FormSubmitContext } from './TextField';
 
 type FormSheetProps = Pick<SheetProps, 'title' | 'subtitle' | 'children'> & {
   submitLabel?: string;
@@ -26,6 +27,7 @@ export function FormSheet({
 }: FormSheetProps): ReactElement {
   const { hasInvalidField, registerInvalidField } = useFormValidity();
   const [isDiscardOpen, setIsDiscardOpen] = useState(false);
+  const canSubmit = !hasInvalidField && !isSubmitDisabled;
   return (
     <>
       <Sheet
@@ -34,16 +36,15 @@ export function FormSheet({
         footer={
           <>
             {secondaryAction}
-            <Button
-              label={submitLabel}
-              isDisabled={hasInvalidField || isSubmitDisabled}
-              onPress={onSubmit}
-              flexGrow={2}
-            />
+            <Button label={submitLabel} isDisabled={!canSubmit} onPress={onSubmit} flexGrow={2} />
           </>
         }>
         <SheetContent>
-          <FormValidityContext value={registerInvalidField}>{children}</FormValidityContext>
+          <FormValidityContext value={registerInvalidField}>
+            <FormSubmitContext value={canSubmit ? onSubmit : undefined}>
+              {children}
+            </FormSubmitContext>
+          </FormValidityContext>
         </SheetContent>
       </Sheet>
       {isDiscardOpen && (

@@ -36,10 +36,14 @@ export function ListRow({
   }`;
   const content = (
     <>
-      {leading}
+      {leading && children ? (
+        <View className="min-h-10 justify-center self-start">{leading}</View>
+      ) : (
+        leading
+      )}
       <View className="flex-1">
-        <View className="flex-row items-center gap-2">
-          <Text variant="title" color={titleColor} className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="title" color={titleColor} className="max-w-full">
             {title}
           </Text>
           {titleDetail ? <Text variant="captionStrong">{titleDetail}</Text> : null}

@@ -1,36 +1,40 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { formatRange } from '@/domain/format/quantities';
 import { useNumberInput, type NumberInputOptions } from '@/hooks/useNumberInput';
 import { NumberBox, NumberMessage, StepButton } from './NumberBox';
 import { Text } from './Text';
 
+const MIN_LABEL_WIDTH = 88;
+
 type NumberRowProps = NumberInputOptions & {
   step: number;
   /** A line below the limits. */
   detail?: string | null;
+  /** Shown below the row, so that the steppers stay in place when it appears. */
   badge?: ReactNode;
 };
 
 /** A labelled number with its limits and steppers. The steppers wrap below on a narrow screen. */
 export function NumberRow({ step, detail, badge, ...options }: NumberRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const input = useNumberInput(options);
   return (
     <View className="gap-1.5 px-4 py-3">
       <View className="flex-row flex-wrap items-center gap-2">
-        <View className="max-w-full grow-[100] items-start">
+        <View className="grow-[100]" style={{ flexBasis: MIN_LABEL_WIDTH * fontScale }}>
           <Text variant="title">{options.label}</Text>
           <Text variant="caption">{formatRange(options.range, options.unit)}</Text>
           {detail ? <Text variant="caption">{detail}</Text> : null}
-          {badge}
         </View>
         <View className="grow flex-row gap-1">
           <StepButton input={input} step={-step} />
-          <NumberBox input={input} className="min-w-[84px] grow" />
+          <NumberBox input={input} className="min-w-[88px] grow" />
           <StepButton input={input} step={step} />
         </View>
       </View>
       <NumberMessage input={input} />
+      {badge}
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { ChoiceMark } from './ChoiceRow';
 import { Icon, type IconName } from './Icon';
 import { SelectableTile } from './SelectableTile';
@@ -14,7 +15,7 @@ export type TileOption<Value> = {
 };
 
 const SIZES = {
-  regular: { tile: 'gap-0.5 py-4', halo: 'size-[68px]', disc: 'size-14', iconSize: 28 },
+  regular: { tile: 'gap-0.5 py-3.5', halo: 'size-[68px]', disc: 'size-14', iconSize: 28 },
   small: { tile: 'py-2.5', halo: 'size-touch', disc: 'size-10', iconSize: 22 },
 };
 
@@ -23,7 +24,6 @@ type OptionTilesProps<Value> = {
   options: TileOption<Value>[];
   selectedValue: Value;
   onChange: (value: Value) => void;
-  size?: keyof typeof SIZES;
 };
 
 /** A two-column grid from which the user chooses one option. */
@@ -32,9 +32,8 @@ export function OptionTiles<Value extends string>({
   options,
   selectedValue,
   onChange,
-  size = 'regular',
 }: OptionTilesProps<Value>): ReactElement {
-  const { tile, halo, disc, iconSize } = SIZES[size];
+  const { tile, halo, disc, iconSize } = useIsShortScreen() ? SIZES.small : SIZES.regular;
   return (
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-3">
       {options.map(option => {

@@ -16,7 +16,7 @@ export function ProgressBar({ label, fraction, color = 'accent' }: ProgressBarPr
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      className="h-2.5 overflow-hidden rounded-full bg-surfaceMuted">
+      className="h-2.5 overflow-hidden rounded-full bg-border">
       <View
         className="h-full rounded-full"
         style={{ width: `${percent}%`, backgroundColor: colors[color] }}

@@ -6,7 +6,7 @@ type SectionTitleProps = { title: string; detail?: string; children?: ReactNode 
 
 export function SectionTitle({ title, detail, children }: SectionTitleProps): ReactElement {
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+    <View className="flex-row flex-wrap items-center justify-between gap-x-1 gap-y-1">
       <Text role="heading" variant="section" className="shrink">
         {title}
       </Text>

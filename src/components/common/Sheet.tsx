@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, Easing, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { Modal, useTheme } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardAvoider } from '../layout/KeyboardAvoider';
 import { IconButton } from './IconButton';
@@ -106,8 +107,8 @@ function SheetPanel({
 }
 
 function useSlideIn(): Animated.Value {
-  const animationScale = useTheme().animation.scale;
-  const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE * animationScale));
+  const isMotionReduced = useReducedMotion();
+  const [translateY] = useState(() => new Animated.Value(isMotionReduced ? 0 : SLIDE_DISTANCE));
   useEffect(() => {
     const easing = Easing.out(Easing.cubic);
     Animated.timing(translateY, {

@@ -1,8 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import type { Tone } from '@/theme/tones';
-import type { IconName } from './Icon';
+import { useIllustrationSize, useIsShortScreen } from '@/hooks/useIsShortScreen';
+import { TONES, type Tone } from '@/theme/tones';
+import { useColors } from '@/theme/useColors';
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 
@@ -33,10 +36,31 @@ export function StatusLayout({
 
 export type StatusViewProps = StatusLayoutProps & { icon: IconName; tone?: Tone };
 
-/** An empty, error or result state. */
-export function StatusView({ icon, tone, ...props }: StatusViewProps): ReactElement {
+/** An empty or error state that fills a page or a sheet. */
+export function StatusView({ icon, tone = 'accent', ...props }: StatusViewProps): ReactElement {
+  const colors = useColors();
+  const size = useIllustrationSize();
+  const { foreground } = TONES[tone];
+  const ringStyle = { backgroundColor: colors[foreground] };
+  const illustration = (
+    <View className="items-center justify-center" style={{ width: size, height: size }}>
+      <View className="absolute inset-0 rounded-full opacity-5" style={ringStyle} />
+      <View className="absolute inset-[14%] rounded-full opacity-10" style={ringStyle} />
+      <View className="size-[48%] items-center justify-center rounded-full bg-surface">
+        <Icon name={icon} size={size / 4.5} color={foreground} />
+      </View>
+    </View>
+  );
+  return <StatusLayout illustration={illustration} {...props} />;
+}
+
+/** The result of an operation, above its details. */
+export function ResultCard({ icon, tone, ...props }: StatusViewProps): ReactElement {
+  const size = useIsShortScreen() ? 'regular' : 'large';
   return (
-    <StatusLayout illustration={<IconTile size="large" icon={icon} tone={tone} />} {...props} />
+    <Card className="py-1">
+      <StatusLayout illustration={<IconTile size={size} icon={icon} tone={tone} />} {...props} />
+    </Card>
   );
 }
 

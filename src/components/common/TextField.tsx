@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { countCharacters } from '@/domain/text';
@@ -6,7 +6,10 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFieldValidity } from '@/hooks/useFormValidity';
 import { RADII, SIZES } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
-import { Text } from './Text';
+import { COMPACT_FONT_SCALE, Text } from './Text';
+
+/** What the keyboard's Done key calls, while the form is valid. */
+export const FormSubmitContext = createContext<(() => void) | undefined>(undefined);
 
 type TextFieldProps = {
   label: string;
@@ -31,6 +34,7 @@ export function TextField({
   isAutoFocused,
 }: TextFieldProps): ReactElement {
   const colors = useColors();
+  const submitForm = useContext(FormSubmitContext);
   const length = countCharacters(value.trim());
   const error = length > maxLength ? `Use ${maxLength} characters or fewer.` : null;
   const emptyHint = isOptional ? 'Optional' : 'Required';
@@ -50,6 +54,8 @@ export function TextField({
         aria-label={label}
         value={value}
         onChangeText={onChange}
+        onSubmitEditing={submitForm}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         placeholder={placeholder}
         error={error !== null}
         multiline={isMultiline}

@@ -1,28 +1,25 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOverlayStore } from '@/hooks/overlay.store';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { RADII, SIZES } from '@/theme/tokens';
 
 const DURATION_MS = 4000;
-/** Below the header's buttons. At the bottom, the keyboard or the main action would conflict. */
-const TOP_OFFSET = 64;
+const BOTTOM_BAR_CLEARANCE = 96;
 
 export function Toast(): ReactElement | null {
   const toast = useOverlayStore(state => state.toast);
   const hideToast = useOverlayStore(state => state.hideToast);
-  const insets = useSafeAreaInsets();
+  const bottom =
+    (Keyboard.isVisible() ? Keyboard.metrics()?.height ?? 0 : 0) + BOTTOM_BAR_CLEARANCE;
   useAnnouncement(toast?.message ?? null);
 
   // Each toast mounts its own portal, which places it above any open sheet.
   return (
     toast && (
       <Portal key={toast.id}>
-        <View
-          className="pointer-events-none absolute inset-x-0 items-center"
-          style={{ top: insets.top + TOP_OFFSET }}>
+        <View style={[styles.container, { bottom }]}>
           <Snackbar
             visible
             duration={DURATION_MS}
@@ -38,6 +35,13 @@ export function Toast(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
   wrapper: { position: 'relative', maxWidth: SIZES.contentMaxWidth },
-  snackbar: { borderRadius: RADII.control, marginHorizontal: 16, marginTop: 20 },
+  snackbar: { borderRadius: RADII.control, marginHorizontal: 16 },
 });

@@ -5,13 +5,15 @@ import { Text } from '../common/Text';
 
 export function ChangeLine({ label, oldValue, newValue }: FieldChange): ReactElement {
   return (
-    <View accessible className="flex-row flex-wrap justify-between gap-x-3">
-      <Text variant="caption" className="shrink">
+    <View accessible className="flex-row gap-3">
+      <Text isCompact variant="caption" className="flex-1">
         {label}
       </Text>
-      <Text variant="caption" className="shrink grow text-right">
+      <Text isCompact variant="caption" className="max-w-[60%] text-right">
         {`${oldValue ?? 'None'} → `}
-        <Text variant="captionStrong">{newValue ?? 'Removed'}</Text>
+        <Text isCompact variant="captionStrong">
+          {newValue ?? 'Removed'}
+        </Text>
       </Text>
     </View>
   );

@@ -31,12 +31,12 @@ export function CommonChannelsSheet({
 
   return (
     <Sheet
-      title="Are the pumps connected like this?"
-      subtitle="This is the most common setup. Check it against the dispenser."
+      title="Is this the pump setup?"
+      subtitle="Check it against the dispenser."
       onClose={onClose}
       footer={
         <>
-          <Button variant="secondary" label="No, set up" onPress={onDecline} flexGrow={1} />
+          <Button variant="secondary" label="No, it differs" onPress={onDecline} flexGrow={1} />
           <Button label="Yes, use these" onPress={handleConfirm} flexGrow={2} />
         </>
       }>

@@ -54,7 +54,7 @@ export function SetModelSheet({
   return (
     <Sheet
       title={`Change to ${pendingModel.code}?`}
-      subtitle="Levels, temperatures and dosing times stay the same."
+      subtitle="Levels and dosing times stay the same."
       onClose={onClose}
       footer={
         <Button

@@ -43,7 +43,7 @@ export function SetPickerSheet({
         <View className="px-4 pt-4">
           <SearchField
             label="Search sets"
-            placeholder="Name, site or model"
+            placeholder="Name, site, model"
             query={query}
             onChange={setQuery}
           />

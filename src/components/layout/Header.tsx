@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
 
@@ -23,13 +24,19 @@ export function Header({
   children,
 }: HeaderProps): ReactElement {
   const { top } = useSafeAreaInsets();
+  const isShortScreen = useIsShortScreen();
   return (
     <View className="bg-header" style={{ paddingTop: top }}>
-      <View className="w-full max-w-content gap-3.5 self-center px-4 pb-4 pt-3">
+      <View className="w-full max-w-content gap-3.5 self-center px-4 pb-4 pt-2.5">
         <View className="min-h-touch flex-row items-center gap-3">
           {leading}
           <View className="flex-1">
-            <Text isCompact role="heading" variant="header" color="onHeader" numberOfLines={2}>
+            <Text
+              isCompact
+              role="heading"
+              variant={isShortScreen ? 'figure' : 'header'}
+              color="onHeader"
+              numberOfLines={2}>
               {title}
             </Text>
             {subtitle ? (
@@ -70,7 +77,7 @@ export function HeaderStats({
           accessible
           role="group"
           aria-label={`${label}: ${value}`}
-          className="shrink grow rounded-control bg-headerControl px-2.5 py-2">
+          className="shrink grow rounded-control bg-headerControl py-2 pl-2.5 pr-1">
           <Text isCompact variant="figure" color="onHeader">
             {value}
           </Text>

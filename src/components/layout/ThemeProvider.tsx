@@ -2,7 +2,6 @@ import { vars } from 'nativewind';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StatusBar, useColorScheme, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSettings } from '@/hooks/useSettings';
 import { createCssVariables, createPaperTheme } from '@/theme/themes';
 import { ColorSchemeContext } from '@/theme/useColors';
@@ -11,11 +10,8 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactEleme
   const { themeMode } = useSettings();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = themeMode === 'system' ? systemScheme : themeMode;
-  const isMotionReduced = useReducedMotion();
-  const paperTheme = useMemo(
-    () => createPaperTheme(scheme, isMotionReduced),
-    [scheme, isMotionReduced]
-  );
+
+  const paperTheme = useMemo(() => createPaperTheme(scheme), [scheme]);
   const cssVariables = useMemo(() => vars(createCssVariables(scheme)), [scheme]);
 
   // PaperProvider is innermost because sheets and dialogs see only the contexts above it.

@@ -2,11 +2,10 @@ import type { Bath } from '../bath';
 import {
   calculateDoseVolumeMl,
   findAssignment,
-  getChannelName,
   type ChannelAssignment,
 } from '../channelAssignment';
 import type { DecodedBath, UnknownCode } from '../decodedBath';
-import { getEnabledSteps, type DoseInterval } from '../dosing';
+import { getEnabledSteps, type Dose } from '../dosing';
 import { calculateBathTimeMin } from '../programTotals';
 import { UNITS, type UnitSystem } from '../units';
 import {
@@ -79,17 +78,13 @@ export function summarizeDosing(dosing: DecodedBath['dosing']): string {
   return `${formatCode(dosing.mode, DOSING_MODE_LABELS)} · ${channels.join(', ')}`;
 }
 
-/** "Alkali · 20 s · 100 mL" */
-export function summarizeDose(dose: DoseInterval, context: FormatContext): string {
-  const name = getChannelName(context.channelAssignments, dose.channel);
-  return joinDetails([name, `${dose.durationSec} s`, formatDoseVolume(dose, context)]);
+/** "20 s · 100 mL" */
+export function formatDoseAmount(dose: Dose, context: FormatContext): string {
+  return joinDetails([`${dose.durationSec} s`, formatDoseVolume(dose, context)]);
 }
 
 /** Returns null unless the channel's pump flow is known. */
-export function formatDoseVolume(
-  dose: Omit<DoseInterval, 'startSec'>,
-  context: FormatContext
-): string | null {
+export function formatDoseVolume(dose: Dose, context: FormatContext): string | null {
   const volumeMl = calculateDoseVolumeMl(context.channelAssignments, dose);
   return volumeMl === null ? null : formatQuantity(volumeMl, UNITS[context.unitSystem].volume);
 }

@@ -8,7 +8,7 @@ import { VIEW_ONLY_LABEL } from './labels';
 /** Says what the set lacks for a transfer; null if it can be transferred. */
 export function describeTransferRequirement(set: ProgramSet): string | null {
   if (set.modelCode === null) {
-    return 'Choose the machine model before you transfer.';
+    return 'Choose a model before you transfer.';
   }
   if (set.programs.length === 0) {
     return 'Add a program before you transfer.';

@@ -8,13 +8,19 @@ import { ERROR_TEXTS } from './errorTexts';
 
 type ErrorProps = { errorCode: ControllerErrorCode; tone?: 'danger' | 'warning' };
 
-/** Fills a page. */
-export function ControllerErrorView({ errorCode, tone = 'danger' }: ErrorProps): ReactElement {
+/** Fills a page. `stateMessage` says what the machine or the phone holds now. */
+export function ControllerErrorView({
+  errorCode,
+  tone = 'danger',
+  stateMessage,
+}: ErrorProps & { stateMessage: string }): ReactElement {
   const { icon, title, advice } = ERROR_TEXTS[errorCode];
   useAnnouncement(title);
   return (
     <PageContent>
-      <StatusView icon={icon} tone={tone} title={title} message={advice} />
+      <StatusView icon={icon} tone={tone} title={title} message={advice}>
+        <Notice tone="success" message={stateMessage} />
+      </StatusView>
     </PageContent>
   );
 }

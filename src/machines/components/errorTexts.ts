@@ -13,14 +13,13 @@ export const ERROR_TEXTS: Record<ControllerErrorCode, ErrorText> = {
   BLUETOOTH_UNSUPPORTED: {
     icon: 'phone-portrait-outline',
     title: 'This phone can’t connect',
-    advice:
-      'It has no Bluetooth Low Energy. You can still edit sets here and share them to another phone.',
+    advice: 'It has no Bluetooth Low Energy. Use another phone at the machine.',
   },
   PERMISSION_DENIED: {
     icon: 'lock-closed-outline',
     title: 'Bluetooth permission needed',
     advice:
-      'Washwright uses Bluetooth only to reach washers. Allow it in settings, where it may be called Nearby devices or Location. You can still edit sets without it.',
+      'Washwright uses Bluetooth only to reach washers. Allow it in settings, where it may be called Nearby devices or Location.',
   },
   BLUETOOTH_OFF: {
     icon: 'bluetooth',
@@ -56,8 +55,7 @@ export const ERROR_TEXTS: Record<ControllerErrorCode, ErrorText> = {
   HANDSHAKE_FAILED: {
     icon: 'help-outline',
     title: 'Not a supported controller',
-    advice:
-      'It didn’t identify itself, so nothing was written to it. Check that you chose the right adapter.',
+    advice: 'It didn’t identify itself as one. Check that you chose the right adapter.',
   },
   DISCONNECTED: {
     icon: 'unlink-outline',

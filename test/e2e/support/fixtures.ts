@@ -30,9 +30,11 @@ export const test = baseTest.extend<Fixtures & AppOptions>({
 
   checkScreen: async ({ app, page, screenshotDirectory }, runTest) => {
     await page.emulateMedia({ reducedMotion: 'reduce' });
+    await emulateSafeArea(page);
     await runTest(async (name, expectedText) => {
       await app.expectText(expectedText);
       if (screenshotDirectory) {
+        await page.waitForFunction(() => !document.querySelector('#phone [style*="opacity: 0."]'));
         await page.screenshot({
           path: `${screenshotDirectory}/${name}.png`,
           style: '#panel { display: none }',
@@ -43,6 +45,13 @@ export const test = baseTest.extend<Fixtures & AppOptions>({
     });
   },
 });
+
+/** A notch and a gesture bar on a tall screen; a plain status bar on a short one. */
+async function emulateSafeArea(page: Page) {
+  const insets = page.viewportSize()!.height > 700 ? { top: 44, bottom: 24 } : { top: 20 };
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+}
 
 async function findSeriousViolations(page: Page) {
   if (!(await page.evaluate(() => 'axe' in window))) {

@@ -52,7 +52,10 @@ export function ConnectPage({ navigation, route }: PageProps<'Connect'>): ReactE
     return (
       <Page>
         <ConnectHeader subtitle={selection.name} />
-        <ControllerErrorView errorCode={connection.errorCode} />
+        <ControllerErrorView
+          errorCode={connection.errorCode}
+          stateMessage="Nothing was written to the machine."
+        />
         <BottomBar>
           <Button
             variant="secondary"

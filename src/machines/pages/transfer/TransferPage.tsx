@@ -8,9 +8,10 @@ import { TransferDone } from './ui/TransferDone';
 import { TransferFailed } from './ui/TransferFailed';
 import { TransferRunning } from './ui/TransferRunning';
 
-export function TransferPage({ navigation }: PageProps<'Transfer'>): ReactElement {
+export function TransferPage({ navigation, route }: PageProps<'Transfer'>): ReactElement {
   const transfer = useTransferStore(state => state.transfer);
   const showToast = useShowToast();
+  const reviewParams = route.params;
 
   // Two results lead back to the review: a finished backup, and a write plan that is out of date.
   useEffect(() => {
@@ -18,18 +19,20 @@ export function TransferPage({ navigation }: PageProps<'Transfer'>): ReactElemen
       navigation.goBack();
     } else if (
       transfer.status === 'failed' &&
-      transfer.job.type === 'write' &&
+      reviewParams &&
       transfer.errorCode === 'REVISION_MISMATCH'
     ) {
-      navigation.replace('WriteReview', { setId: transfer.job.set.id });
+      navigation.replace('WriteReview', reviewParams);
       showToast('The machine or the set changed since your review. Check the changes again.');
     }
-  }, [navigation, showToast, transfer]);
+  }, [navigation, reviewParams, showToast, transfer]);
 
   return (
     <Page>
       {isRunning(transfer) && <TransferRunning {...transfer} />}
-      {transfer.status === 'done' && <TransferDone {...transfer} />}
+      {transfer.status === 'done' && (
+        <TransferDone transfer={transfer} originalSetId={reviewParams?.originalSetId} />
+      )}
       {transfer.status === 'failed' && <TransferFailed {...transfer} />}
     </Page>
   );

@@ -23,7 +23,9 @@ import {
 
 /** Used until the first layout: the width in a card on a 390 dp screen. */
 const INITIAL_WIDTH = 326;
+const FONT_SIZE = 11;
 const AXIS_HEIGHT = 18;
+const LEVEL_LABEL_SIZE = 30;
 const END_LABEL_WIDTH = 62;
 
 /** Water level, temperature and doses over time. */
@@ -53,7 +55,7 @@ export function TimelineChart({ baths }: { baths: Bath[] }): ReactElement {
           {columns.map(column => (
             <BathColumn key={column.bath.index} column={column} baselineY={baselineY} />
           ))}
-          <G fill={colors.textMuted} fontFamily={FONT_FAMILIES.regular} fontSize={10.5}>
+          <G fill={colors.textMuted} fontFamily={FONT_FAMILIES.regular} fontSize={FONT_SIZE}>
             {labelledColumns.map(({ x, startMin }) => (
               <SvgText key={startMin} x={x} y={axisY}>
                 {String(startMin)}
@@ -81,7 +83,10 @@ function BathColumn({
   const { temperature } = UNITS[useSettings().unitSystem];
   const { bath, x, width, levelHeight, temperatureY, badges } = column;
   return (
-    <G fontFamily={FONT_FAMILIES.semiBold} fontSize={10.5} textAnchor="middle">
+    <G
+      fontFamily={FONT_FAMILIES.semiBold}
+      fontSize={Math.min(FONT_SIZE, width / 2.2)}
+      textAnchor="middle">
       <Rect
         x={x}
         y={baselineY - levelHeight}
@@ -96,6 +101,12 @@ function BathColumn({
           x={x + width / 2}
           y={temperatureY - 7}
           fill={colors.text}>{`${temperature.fromMetric(bath.tempC)}°`}</SvgText>
+      )}
+      {badges.length === 0 && width >= LEVEL_LABEL_SIZE && levelHeight >= LEVEL_LABEL_SIZE / 2 && (
+        <SvgText
+          x={x + width / 2}
+          y={baselineY - levelHeight / 2 + 4}
+          fill={colors.text}>{`${bath.levelPct}%`}</SvgText>
       )}
       {badges.map(badge => (
         <Fragment key={badge.channel}>
@@ -127,15 +138,18 @@ function Legend({ baths }: { baths: Bath[] }): ReactElement {
           <Text variant="caption">Temperature</Text>
         </View>
       )}
-      {fillTypes.map(fillType => (
-        <View key={fillType} className="flex-row items-center gap-1">
-          <View
-            className="size-2 rounded-full"
-            style={{ backgroundColor: FILL_TYPE_COLORS[fillType] }}
-          />
-          <Text variant="caption">{FILL_TYPE_LABELS[fillType]}</Text>
-        </View>
-      ))}
+      <View className="shrink flex-row flex-wrap gap-x-2.5">
+        <Text variant="caption">Water:</Text>
+        {fillTypes.map(fillType => (
+          <View key={fillType} className="flex-row items-center gap-1">
+            <View
+              className="size-2 rounded-full"
+              style={{ backgroundColor: FILL_TYPE_COLORS[fillType] }}
+            />
+            <Text variant="caption">{FILL_TYPE_LABELS[fillType].toLowerCase()}</Text>
+          </View>
+        ))}
+      </View>
     </View>
   );
 }

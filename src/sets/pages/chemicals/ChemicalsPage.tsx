@@ -1,23 +1,16 @@
 import { useState, type ReactElement } from 'react';
-import { Chevron } from '@/components/common/ActionRow';
 import { Button } from '@/components/common/Button';
 import { RowCard } from '@/components/common/Card';
-import { ListRow } from '@/components/common/ListRow';
 import { Notice } from '@/components/common/Notice';
 import { SectionTitle } from '@/components/common/SectionTitle';
-import { ChannelBadge } from '@/components/laundry/ChannelBadge';
 import { CommonChannelsSheet } from '@/components/laundry/CommonChannelsSheet';
 import { SetLoader } from '@/components/laundry/SetLoader';
 import { Header } from '@/components/layout/Header';
 import { BottomBar, Page, PageContent } from '@/components/layout/Page';
-import { findAssignment, getChannelName, type ChannelAssignment } from '@/domain/channelAssignment';
-import { CHEMICAL_TYPE_LABELS } from '@/domain/format/labels';
-import { formatQuantity } from '@/domain/format/quantities';
 import { CHANNEL_COUNT, CHANNELS } from '@/domain/limits';
 import type { ProgramSet } from '@/domain/programSet';
-import { UNITS, type UnitSystem } from '@/domain/units';
-import { useSettings } from '@/hooks/useSettings';
 import type { PageProps } from '@/navigation/routes';
+import { ChannelRow } from '../../components/ChannelRow';
 import { ChannelSheet } from './ui/ChannelSheet';
 
 export function ChemicalsPage({ route }: PageProps<'Chemicals'>): ReactElement {
@@ -25,7 +18,6 @@ export function ChemicalsPage({ route }: PageProps<'Chemicals'>): ReactElement {
 }
 
 function Chemicals({ set }: { set: ProgramSet }): ReactElement {
-  const { unitSystem } = useSettings();
   const [editedChannel, setEditedChannel] = useState<number | null>(null);
   const [isCommonSheetOpen, setIsCommonSheetOpen] = useState(false);
   const closeCommonSheet = (): void => setIsCommonSheetOpen(false);
@@ -41,12 +33,10 @@ function Chemicals({ set }: { set: ProgramSet }): ReactElement {
         />
         <RowCard>
           {CHANNELS.map(channel => (
-            <ListRow
+            <ChannelRow
               key={channel}
-              leading={<ChannelBadge channel={channel} />}
-              title={getChannelName(assignments, channel)}
-              subtitle={describeAssignment(findAssignment(assignments, channel), unitSystem)}
-              trailing={<Chevron />}
+              channel={channel}
+              assignments={assignments}
               onPress={() => setEditedChannel(channel)}
             />
           ))}
@@ -79,16 +69,4 @@ function Chemicals({ set }: { set: ProgramSet }): ReactElement {
       )}
     </Page>
   );
-}
-
-function describeAssignment(assignment: ChannelAssignment | null, unitSystem: UnitSystem): string {
-  if (!assignment) {
-    return 'Not named';
-  }
-  const { chemicalType, flowRateMlPerMin } = assignment;
-  const flowRate =
-    flowRateMlPerMin === null
-      ? 'Flow not measured'
-      : formatQuantity(flowRateMlPerMin, UNITS[unitSystem].flowRate);
-  return `${CHEMICAL_TYPE_LABELS[chemicalType]} · ${flowRate}`;
 }

@@ -46,11 +46,7 @@ export function ImportPage({ navigation, route }: PageProps<'Import'>): ReactEle
               tone="danger"
               title={REFUSAL_TITLE}
               message={result.reason}>
-              <Notice
-                tone="success"
-                title="Nothing changed on this phone."
-                message="Ask for the set to be shared again from Washwright."
-              />
+              <Notice tone="success" message="Nothing changed on this phone." />
             </StatusView>
           </PageContent>
           <BottomBar>

@@ -9,6 +9,7 @@ import { describeTransferRequirement } from '@/domain/format/describeSet';
 import type { ProgramSet } from '@/domain/programSet';
 import type { PageProps } from '@/navigation/routes';
 import { SetActions } from '../../components/SetActions';
+import { hasLongSiteNote } from './ui/SetOverview';
 import { SlotList } from './ui/SlotList';
 
 export function SetEditorPage({ route }: PageProps<'SetEditor'>): ReactElement {
@@ -24,7 +25,7 @@ function SetEditor({ set }: { set: ProgramSet }): ReactElement {
     <Page>
       <Header
         title={set.name}
-        subtitle={set.siteNote}
+        subtitle={hasLongSiteNote(set) ? undefined : set.siteNote}
         trailing={
           <IconButton
             variant="header"

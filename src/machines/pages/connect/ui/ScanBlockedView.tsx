@@ -51,7 +51,11 @@ export function ScanBlockedView({
   return (
     <Page>
       <ConnectHeader subtitle="Not searching" />
-      <ControllerErrorView errorCode={errorCode} tone="warning" />
+      <ControllerErrorView
+        errorCode={errorCode}
+        tone="warning"
+        stateMessage="You can still edit and share your sets."
+      />
       <BottomBar>
         {errorCode === 'BLUETOOTH_UNSUPPORTED' ? (
           <Button label="OK" onPress={navigation.goBack} flexGrow={1} />

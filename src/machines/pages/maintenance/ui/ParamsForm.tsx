@@ -84,9 +84,15 @@ export function ParamsForm({ params, savedParams, onChange }: ParamsFormProps): 
         />
         <ListRow
           title={PARAM_LABELS.language}
-          titleDetail={LANGUAGE_LABELS[params.language]}
           subtitle="Shown on the machine"
-          trailing={<Chevron />}
+          trailing={
+            <>
+              <Text isCompact variant="label">
+                {LANGUAGE_LABELS[params.language]}
+              </Text>
+              <Chevron />
+            </>
+          }
           onPress={() => setIsLanguageOpen(true)}>
           {renderEditedPill('language')}
         </ListRow>

@@ -1,9 +1,8 @@
 import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
-import { Card } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
-import { StatusView } from '@/components/common/StatusView';
+import { ResultCard } from '@/components/common/StatusView';
 import { BottomBar, PageContent } from '@/components/layout/Page';
 import { filterSlots } from '@/controller/procedures/writePlan';
 import { formatSeconds } from '@/domain/format/dates';
@@ -17,7 +16,9 @@ import { ResendNotice } from './ResendNotice';
 import { TransferHeader } from './TransferHeader';
 import { WriteStepsCard } from './WriteStepsCard';
 
-export function TransferDone(transfer: DoneTransfer): ReactElement {
+type TransferDoneProps = { transfer: DoneTransfer; originalSetId?: string };
+
+export function TransferDone({ transfer, originalSetId }: TransferDoneProps): ReactElement {
   const { job, result } = transfer;
   const navigation = useNavigation();
   const disconnectMachine = useConnectionStore(state => state.disconnectMachine);
@@ -29,7 +30,7 @@ export function TransferDone(transfer: DoneTransfer): ReactElement {
       const machineIndex = state.routes.map(route => route.name).lastIndexOf('Machine');
       const routes = [
         ...state.routes.slice(0, machineIndex),
-        { name: 'Connect', params: { setId: result.set.id } },
+        { name: 'Connect', params: { setId: originalSetId ?? result.set.id } },
       ];
       return CommonActions.reset({ ...state, routes, index: machineIndex });
     });
@@ -44,14 +45,13 @@ export function TransferDone(transfer: DoneTransfer): ReactElement {
     <>
       <TransferHeader isClosable title="Transfer complete" job={job} />
       <PageContent>
-        <Card className="py-2">
-          <StatusView
-            icon="checkmark"
-            tone="success"
-            title={isWrite ? 'Written and verified' : 'Memory read'}
-            message={describeResult(transfer)}
-          />
-        </Card>
+        <ResultCard
+          icon="checkmark"
+          tone="success"
+          title={isWrite ? 'Written and verified' : 'Memory read'}
+          message={describeResult(transfer)}
+        />
+
         <ResendNotice />
         {!isWrite && viewOnlyNames.length > 0 && (
           <Notice

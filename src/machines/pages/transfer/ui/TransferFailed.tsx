@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
-import { Card } from '@/components/common/Card';
 import { Notice, type NoticeProps } from '@/components/common/Notice';
-import { StatusView } from '@/components/common/StatusView';
+import { ResultCard } from '@/components/common/StatusView';
 import { BottomBar, PageContent } from '@/components/layout/Page';
 import type { TransferProgress } from '@/controller/procedures/transferProgress';
 import type { MemoryState } from '@/controller/procedures/WriteProcedure';
@@ -64,14 +63,13 @@ export function TransferFailed({ job, errorCode }: FailedTransfer): ReactElement
         job={job}
       />
       <PageContent>
-        <Card className="py-2">
-          <StatusView
-            icon={icon}
-            tone={isCancelled ? 'neutral' : 'danger'}
-            title={title}
-            message={`${describeFailedStep(progress)} ${advice}`}
-          />
-        </Card>
+        <ResultCard
+          icon={icon}
+          tone={isCancelled ? 'neutral' : 'danger'}
+          title={title}
+          message={`${describeFailedStep(progress)} ${advice}`}
+        />
+
         <Notice {...OUTCOME_NOTICES[outcome]} />
         <ProgramGrid job={job} currentTone={isCancelled ? 'primary' : 'dangerFill'} />
       </PageContent>

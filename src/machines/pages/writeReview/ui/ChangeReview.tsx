@@ -14,6 +14,8 @@ import { ReviewNotices } from './ReviewNotices';
 import { REVIEW_TITLE, ReviewError, ReviewLoading } from './ReviewStatus';
 import { SlotPlanRow, STATUS_PILLS } from './SlotPlanRow';
 
+const ALWAYS_COUNTED_STATUSES = ['modified', 'added', 'unchanged'];
+
 type ChangeReviewProps = {
   subtitle: string;
   set: ProgramSet;
@@ -48,7 +50,9 @@ export function ChangeReview({
   const plan = shouldErase ? eraseRetainedSlots(comparison.data.plan) : comparison.data.plan;
   const stats = SLOT_STATUSES.flatMap(status => {
     const slotCount = filterSlots(plan, status).length;
-    return slotCount > 0 ? [{ label: STATUS_PILLS[status].label, value: String(slotCount) }] : [];
+    return slotCount > 0 || ALWAYS_COUNTED_STATUSES.includes(status)
+      ? [{ label: STATUS_PILLS[status].label, value: String(slotCount) }]
+      : [];
   });
 
   return (

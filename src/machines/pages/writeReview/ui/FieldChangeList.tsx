@@ -40,7 +40,7 @@ export function FieldChangeList({
   const visibleChanges = isExpanded ? changes : changes.slice(0, COLLAPSED_CHANGE_COUNT);
 
   return (
-    <View className="gap-1.5 pb-3 pl-16 pr-4">
+    <View className="gap-2 pb-3 pl-16 pr-4">
       {visibleChanges.map((change, index) => (
         <ChangeLine key={index} {...change} />
       ))}

@@ -12,8 +12,8 @@ import { formatModelSpecs } from '@/domain/format/quantities';
 import { findModelByCode, type MachineModel } from '@/domain/machineModels';
 import { copySetForModel, previewModelChange } from '@/domain/modelChange';
 import type { ProgramSet } from '@/domain/programSet';
-import { useAddSet } from '@/hooks/useProgramSets';
 import { useSettings } from '@/hooks/useSettings';
+import { useSaveModelCopy } from '../../../hooks/useSaveModelCopy';
 
 type ModelMismatchProps = { subtitle: string; set: ProgramSet; model: MachineModel };
 
@@ -21,13 +21,13 @@ type ModelMismatchProps = { subtitle: string; set: ProgramSet; model: MachineMod
 export function ModelMismatch({ subtitle, set, model }: ModelMismatchProps): ReactElement {
   const navigation = useNavigation();
   const { unitSystem } = useSettings();
-  const addSet = useAddSet();
+  const saveModelCopy = useSaveModelCopy();
   const [shouldRaiseSpins, setShouldRaiseSpins] = useState(false);
   const setModel = findModelByCode(set.modelCode);
 
   function saveCopy(): void {
-    addSet.execute(copySetForModel(set, model, { shouldRaiseSpins }), copy =>
-      navigation.navigate('WriteReview', { setId: copy.id })
+    saveModelCopy.execute(copySetForModel(set, model, { shouldRaiseSpins }), copy =>
+      navigation.navigate('WriteReview', { setId: copy.id, originalSetId: set.id })
     );
   }
 

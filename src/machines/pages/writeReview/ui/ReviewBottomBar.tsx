@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
 import { BottomBar } from '@/components/layout/Page';
@@ -12,6 +12,7 @@ type ReviewBottomBarProps = { set: ProgramSet; plan: WritePlan; onRefresh: () =>
 
 export function ReviewBottomBar({ set, plan, onRefresh }: ReviewBottomBarProps): ReactElement {
   const navigation = useNavigation();
+  const route = useRoute();
   const { info } = useMachine();
   const startWrite = useTransferStore(state => state.startWrite);
   const writeCount = getSlotWrites(plan).length;
@@ -19,7 +20,7 @@ export function ReviewBottomBar({ set, plan, onRefresh }: ReviewBottomBarProps):
 
   function handleWrite(): void {
     startWrite(set, plan);
-    navigation.dispatch(StackActions.replace('Transfer'));
+    navigation.dispatch(StackActions.replace('Transfer', route.params));
   }
 
   if (writeCount + eraseCount === 0) {

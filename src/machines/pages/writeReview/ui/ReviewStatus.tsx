@@ -37,8 +37,8 @@ export function ReviewError({ subtitle, errorCode, onRetry }: ReviewErrorProps):
   return (
     <Page>
       <Header title={REVIEW_TITLE} subtitle={subtitle} />
-      <ControllerErrorView errorCode={errorCode} />
-      <BottomBar hint="Nothing is written until you have reviewed it.">
+      <ControllerErrorView errorCode={errorCode} stateMessage="This write has not started." />
+      <BottomBar>
         <Button icon="refresh" label="Try again" onPress={onRetry} flexGrow={1} />
       </BottomBar>
     </Page>

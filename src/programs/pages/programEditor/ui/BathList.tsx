@@ -12,8 +12,10 @@ import {
   type ReorderableRow,
 } from '@/components/layout/ReorderableList';
 import type { Bath } from '@/domain/bath';
+import { getDoseIntervals } from '@/domain/dosing';
 import { moveBath } from '@/domain/editing/editBaths';
 import { PROGRAM_FULL_MESSAGE } from '@/domain/format/labels';
+import { joinDetails } from '@/domain/format/quantities';
 import { MAX_BATH_COUNT } from '@/domain/limits';
 import type { EditableProgram } from '@/domain/program';
 import type { ProgramSet } from '@/domain/programSet';
@@ -25,6 +27,7 @@ import { IssueNotices } from '../../../components/IssueNotices';
 import { TimelineChart } from '../../../components/timeline/TimelineChart';
 import { useUpdateBaths } from '../../../hooks/useUpdateBaths';
 import { BathActions } from './BathActions';
+import { TotalsCard } from './TotalsCard';
 
 export function BathList({
   set,
@@ -62,7 +65,10 @@ export function BathList({
               onPress={() => setMenuBath(bath)}
             />
           }>
-          <DoseList dosing={bath.dosing} channelAssignments={set.channelAssignments} />
+          <DoseList
+            doses={getDoseIntervals(bath.dosing)}
+            channelAssignments={set.channelAssignments}
+          />
         </BathRow>
       </CardSegment>
     );
@@ -81,7 +87,10 @@ export function BathList({
       <ChemicalChecksNotice set={set} baths={baths} />
       <SectionTitle
         title="Baths"
-        detail={`${baths.length} of ${MAX_BATH_COUNT} · Hold a bath to drag it`}
+        detail={joinDetails([
+          baths.length > 1 ? 'Hold to reorder' : null,
+          `${baths.length} of ${MAX_BATH_COUNT}`,
+        ])}
       />
     </>
   );
@@ -95,6 +104,7 @@ export function BathList({
         }
         hasMoveFailed={updateBaths.isError}
         header={header}
+        footer={<TotalsCard baths={baths} channelAssignments={set.channelAssignments} />}
       />
       <BottomBar hint={isProgramFull ? PROGRAM_FULL_MESSAGE : null}>
         <Button

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Sheet, SheetContent } from '@/components/common/Sheet';
 import { COMMON_CHANNEL_ASSIGNMENTS } from '@/domain/channelAssignment';
+import { getDoseIntervals } from '@/domain/dosing';
 import { summarizeBaths } from '@/domain/format/describeBath';
 import { findModelByCode } from '@/domain/machineModels';
 import type { ProgramSet } from '@/domain/programSet';
@@ -57,7 +58,10 @@ export function TemplatePreviewSheet({
         </View>
         {baths.map(bath => (
           <BathRow key={bath.index} bath={bath}>
-            <DoseList dosing={bath.dosing} channelAssignments={channelAssignments} />
+            <DoseList
+              doses={getDoseIntervals(bath.dosing)}
+              channelAssignments={channelAssignments}
+            />
           </BathRow>
         ))}
         <View className="gap-3 px-4 pt-2">

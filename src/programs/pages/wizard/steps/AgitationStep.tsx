@@ -15,7 +15,6 @@ export function AgitationStep({ wizard, bath, model, issueNotices }: StepProps):
     <PageContent>
       <Question>How does the drum move?</Question>
       <OptionTiles
-        size="small"
         label="Agitation profile"
         options={AGITATION_OPTIONS}
         selectedValue={bath.agitationId}

@@ -18,7 +18,6 @@ export function DrainStep({ wizard, bath, model, issueNotices }: StepProps): Rea
     <PageContent>
       <Question>How does this bath end?</Question>
       <OptionTiles
-        size="small"
         label="Drain type"
         options={DRAIN_TYPE_OPTIONS}
         selectedValue={bath.drainType}

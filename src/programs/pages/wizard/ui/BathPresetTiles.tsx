@@ -7,6 +7,7 @@ import type { ProgramSet } from '@/domain/programSet';
 import { getPresetContext, type PresetContext } from '@/domain/templates/applyPresets';
 import { BATH_PRESETS, type BathPreset } from '@/domain/templates/bathPresets';
 import { useSettings } from '@/hooks/useSettings';
+import { FILL_TYPE_COLORS } from '@/theme/tokens';
 import { PresetSetupSheet } from '../../../components/PresetSetupSheet';
 
 type BathPresetTilesProps = {
@@ -35,7 +36,13 @@ export function BathPresetTiles({ set, onApply }: BathPresetTilesProps): ReactEl
             role="button"
             onPress={() => selectPreset(preset, set)}
             className="items-center px-2 py-2.5 active:opacity-60">
-            <Text variant="label">{preset.name}</Text>
+            <View className="flex-row items-center gap-1.5">
+              <View
+                className="size-2 rounded-full"
+                style={{ backgroundColor: FILL_TYPE_COLORS[preset.fillType] }}
+              />
+              <Text variant="label">{preset.name}</Text>
+            </View>
             <Text variant="caption">{`${formatTemperature(preset.tempC, unitSystem)} · ${
               preset.durationMin
             } min`}</Text>

@@ -8,7 +8,7 @@ import { DragHandle, type ReorderableRow } from '@/components/layout/Reorderable
 import { getChannelName, type ChannelAssignment } from '@/domain/channelAssignment';
 import type { DoseStep, Dosing } from '@/domain/dosing';
 import { disableChannel, enableChannel, setDoseDuration } from '@/domain/editing/editDosing';
-import { formatDoseVolume } from '@/domain/format/describeBath';
+import { formatDoseAmount, formatDoseVolume } from '@/domain/format/describeBath';
 import { joinDetails } from '@/domain/format/quantities';
 import { RANGES } from '@/domain/limits';
 import { COMMON_UNITS } from '@/domain/units';
@@ -32,7 +32,7 @@ export function ChannelSwitchRow({
   onChange,
 }: DoseRowProps & { channel: number; isOn: boolean }): ReactElement {
   const { unitSystem } = useSettings();
-  const volume = formatDoseVolume(
+  const amount = formatDoseAmount(
     { channel, durationSec: dosing.parallelSec },
     { unitSystem, channelAssignments }
   );
@@ -40,7 +40,7 @@ export function ChannelSwitchRow({
     <SwitchRow
       leading={<ChannelBadge channel={channel} />}
       title={getChannelName(channelAssignments, channel)}
-      subtitle={isOn ? joinDetails([`${dosing.parallelSec} s`, volume]) : null}
+      subtitle={isOn ? amount : null}
       isOn={isOn}
       onChange={() =>
         onChange(isOn ? disableChannel(dosing, channel) : enableChannel(dosing, channel))

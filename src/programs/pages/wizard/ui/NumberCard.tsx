@@ -34,11 +34,14 @@ export function NumberCard({
           <NumberBox input={input} size="large" />
           <StepButton input={input} step={step} />
         </View>
-        <View className="flex-row flex-wrap justify-center gap-x-4">
-          <Text variant="caption">{formatRange(options.range, options.unit)}</Text>
-          {detail ? <Text variant="caption">{detail}</Text> : null}
-        </View>
-        <NumberMessage input={input} />
+        {input.error ? (
+          <NumberMessage input={input} />
+        ) : (
+          <View className="flex-row flex-wrap justify-center gap-x-4">
+            <Text variant="caption">{formatRange(options.range, options.unit)}</Text>
+            {detail ? <Text variant="caption">{detail}</Text> : null}
+          </View>
+        )}
       </Card>
       <View
         role="radiogroup"
@@ -50,9 +53,13 @@ export function NumberCard({
             label={`${label}, ${caption}`}
             isSelected={value === options.value}
             onPress={() => input.setValue(value)}
-            className="min-w-[20%] grow rounded-control py-1.5">
-            <Text variant="label">{label}</Text>
-            <Text variant="caption">{caption}</Text>
+            className="flex-1 rounded-control py-1.5">
+            <Text isCompact variant="label" className="text-center">
+              {label}
+            </Text>
+            <Text isCompact variant="caption">
+              {caption}
+            </Text>
           </SelectableTile>
         ))}
       </View>

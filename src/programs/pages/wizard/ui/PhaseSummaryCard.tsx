@@ -4,6 +4,7 @@ import { RowCard } from '@/components/common/Card';
 import type { IconName } from '@/components/common/Icon';
 import { BATH_PHASES, type Bath, type BathPhase } from '@/domain/bath';
 import type { ChannelAssignment } from '@/domain/channelAssignment';
+import { getDoseIntervals } from '@/domain/dosing';
 import { summarizeDosing } from '@/domain/format/describeBath';
 import {
   AGITATION_LABELS,
@@ -51,7 +52,10 @@ export function PhaseSummaryCard({
           subtitle={PHASE_LABELS[phase]}
           onPress={() => onOpenPhase(phase)}>
           {phase === 'dosing' && (
-            <DoseList dosing={bath.dosing} channelAssignments={channelAssignments} />
+            <DoseList
+              doses={getDoseIntervals(bath.dosing)}
+              channelAssignments={channelAssignments}
+            />
           )}
         </LinkRow>
       ))}

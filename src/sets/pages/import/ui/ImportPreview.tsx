@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
-import { Card, CardSegment } from '@/components/common/Card';
+import { Card, CardSegment, RowCard } from '@/components/common/Card';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { Notice } from '@/components/common/Notice';
@@ -15,6 +15,7 @@ import { findModelByCode } from '@/domain/machineModels';
 import { createUniqueSetName } from '@/domain/programSet';
 import { isProgramValid } from '@/domain/validation/validateProgram';
 import { useSetIndex } from '@/hooks/useProgramSets';
+import { ChannelRow } from '../../../components/ChannelRow';
 import { ProgramStatus } from '../../../components/ProgramStatus';
 import type { ImportResult } from '../../../store/import.store';
 
@@ -23,7 +24,7 @@ export function ImportPreview({
   unknownModelCode,
   clampedSpeeds,
 }: Extract<ImportResult, { isValid: true }>): ReactElement {
-  const { programs } = content;
+  const { programs, channelAssignments } = content;
   const uniqueName = createUniqueSetName(content.name, useSetIndex().data ?? []);
   const invalidCount = programs.filter(program => !isProgramValid(program, content)).length;
 
@@ -62,11 +63,22 @@ export function ImportPreview({
       <SectionTitle title="In this file" detail={formatCount(programs.length, 'program')} />
     </View>
   );
+  const footer = (
+    <View className="gap-3 pt-3">
+      <SectionTitle title="Chemicals" />
+      <RowCard>
+        {channelAssignments.map(({ channel }) => (
+          <ChannelRow key={channel} channel={channel} assignments={channelAssignments} />
+        ))}
+      </RowCard>
+    </View>
+  );
   return (
     <FlatList
       {...PAGE_SCROLL_PROPS}
       data={programs}
       ListHeaderComponent={header}
+      ListFooterComponent={channelAssignments.length > 0 ? footer : null}
       renderItem={({ item: program, index }) => (
         <CardSegment isFirst={index === 0} isLast={index === programs.length - 1}>
           <ListRow

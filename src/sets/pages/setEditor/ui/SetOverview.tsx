@@ -3,6 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { LinkRow } from '@/components/common/ActionRow';
 import { Button } from '@/components/common/Button';
 import { RowCard } from '@/components/common/Card';
+import { IconTile } from '@/components/common/IconTile';
+import { ListRow } from '@/components/common/ListRow';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { ChemicalChecksNotice } from '@/components/laundry/ChemicalChecksNotice';
 import { SetModelSheet } from '@/components/laundry/SetModelSheet';
@@ -16,6 +18,11 @@ import { createNewProgramDraft } from '@/domain/wizardDraft';
 import { useShowToast } from '@/hooks/overlay.store';
 import { useSettings } from '@/hooks/useSettings';
 import { DraftNotices } from '../../../components/DraftNotices';
+
+/** Such a note is shown in full here, and not in the header. */
+export function hasLongSiteNote({ siteNote }: ProgramSet): boolean {
+  return siteNote.length > 40 || siteNote.includes('\n');
+}
 
 /** The part of the Set editor above its slots. */
 export function SetOverview({ set }: { set: ProgramSet }): ReactElement {
@@ -39,6 +46,13 @@ export function SetOverview({ set }: { set: ProgramSet }): ReactElement {
     <>
       <DraftNotices sets={[set]} />
       <RowCard>
+        {hasLongSiteNote(set) && (
+          <ListRow
+            leading={<IconTile icon="location-outline" />}
+            title="Site note"
+            subtitle={set.siteNote}
+          />
+        )}
         <LinkRow
           icon="hardware-chip-outline"
           tone={model ? 'accent' : 'warning'}
@@ -58,7 +72,7 @@ export function SetOverview({ set }: { set: ProgramSet }): ReactElement {
           <LinkRow
             icon="grid-outline"
             title="Add from templates"
-            subtitle="Ready-made programs, several at once"
+            subtitle="Ten ready-made programs"
             onPress={() => navigation.navigate('Templates', { setId: set.id })}
           />
         )}

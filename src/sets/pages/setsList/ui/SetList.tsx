@@ -23,7 +23,7 @@ export function SetList({ entries, onCreate }: SetListProps): ReactElement {
         <View className="flex-1">
           <SearchField
             label="Search sets"
-            placeholder="Name, site or model"
+            placeholder="Name, site, model"
             query={query}
             onChange={setQuery}
           />

@@ -40,7 +40,7 @@ export const SetRow = memo(({ entry }: { entry: SetIndexEntry }): ReactElement =
           <Pill label={entry.modelCode ?? 'No model'} />
         </View>
         <SlotMeter programCount={set?.programs.length ?? null} />
-        <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1 pr-7">
+        <View className="min-h-6 flex-row flex-wrap content-center items-center justify-between gap-x-2 gap-y-1 pr-7">
           <Text variant="caption">Updated {formatRelativeDate(entry.updatedAt)}</Text>
           {set && <SetStatusPill set={set} />}
         </View>

@@ -1,0 +1,21 @@
+import { getSetContent, programSetSchema, type ProgramSet } from '@/domain/programSet';
+import { useAction, type Action } from '@/hooks/useAction';
+import { useRepositories } from '@/hooks/useRepositories';
+
+/** Reuses an identical copy, so that a row of washers of one model leaves one copy, not one each. */
+export function useSaveModelCopy(): Action<ProgramSet, ProgramSet> {
+  const { sets } = useRepositories();
+  return useAction(async copy => {
+    const sameNameEntry = (await sets.readIndex()).find(entry => entry.name === copy.name);
+    // An unreadable set of that name is left alone, and the copy is saved beside it.
+    const existingSet = sameNameEntry && (await sets.readSet(sameNameEntry.id).catch(() => null));
+    return existingSet && serializeContent(existingSet) === serializeContent(copy)
+      ? existingSet
+      : sets.addSet(copy);
+  });
+}
+
+/** Parsing puts the keys in the schema's order, so equal content gives equal text. */
+function serializeContent(set: ProgramSet): string {
+  return JSON.stringify(getSetContent(programSetSchema.parse(set)));
+}
