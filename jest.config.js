@@ -21,5 +21,6 @@ module.exports = {
   },
   transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
   transformIgnorePatterns: [`node_modules/(?!(${packagesToTransform.join('|')}))`],
+  maxWorkers: '100%',
   testTimeout: 120000,
 };

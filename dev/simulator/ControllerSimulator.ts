@@ -20,7 +20,11 @@ export type FaultType =
   | 'corruptResponse'
   | 'dropResponse';
 
-type Fault = { type: FaultType; matchesRequest: (request: ReceivedRequest) => boolean };
+type Fault = {
+  type: FaultType;
+  matchesRequest: (request: ReceivedRequest) => boolean;
+  isPersistent: boolean;
+};
 
 /** The simulator's end of a connection. */
 export type SimulatorPort = {
@@ -59,9 +63,17 @@ export class ControllerSimulator {
     this.state = { ...DEFAULT_STATE, ...state };
   }
 
-  /** The fault fires once, on the next request that matches. */
-  injectFault(type: FaultType, matchesRequest: Fault['matchesRequest']): void {
-    this.faults.push({ type, matchesRequest });
+  /** The fault fires on the next request that matches; if persistent, on every one. */
+  injectFault(
+    type: FaultType,
+    matchesRequest: Fault['matchesRequest'],
+    { isPersistent = false } = {}
+  ): void {
+    this.faults.push({ type, matchesRequest, isPersistent });
+  }
+
+  clearFaults(): void {
+    this.faults = [];
   }
 
   /** Pass null when the connection ends. */
@@ -93,7 +105,7 @@ export class ControllerSimulator {
     const request = this.recordRequest(frame);
     this.assertRequestAllowed(request);
     const fault = this.faults.find(candidate => candidate.matchesRequest(request));
-    this.faults = this.faults.filter(candidate => candidate !== fault);
+    this.faults = this.faults.filter(candidate => candidate !== fault || candidate.isPersistent);
 
     switch (fault?.type) {
       case 'disconnect':

@@ -72,3 +72,15 @@ export function createSetFixture(overrides: Partial<SetContent> = {}) {
     'local'
   );
 }
+
+export function createSpin(spinRpm: number): Partial<Bath> {
+  return { drainType: 'spinHigh', spinRpm, spinDurationMin: 5 };
+}
+
+/** Its record is the name "Odd" and a bath count of 0. */
+export const VIEW_ONLY_PROGRAM = {
+  slot: 1,
+  name: 'Odd',
+  rawRecord: 'A09kZAA=',
+  modelCode: 'SP-60',
+};

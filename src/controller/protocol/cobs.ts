@@ -16,11 +16,14 @@ export function encodeCobs(bytes: number[]): number[] {
   return encoded;
 }
 
-/** `encoded` must contain no zero. Damaged input decodes to bytes that fail the frame's CRC. */
+/** `encoded` must contain no zero. Returns no bytes if a run extends past its end. */
 export function decodeCobs(encoded: number[]): number[] {
   const decoded: number[] = [];
-  for (let prefixIndex = 0; prefixIndex < encoded.length; prefixIndex += encoded[prefixIndex]) {
-    decoded.push(...encoded.slice(prefixIndex + 1, prefixIndex + encoded[prefixIndex]), 0);
+  let prefixIndex = 0;
+  while (prefixIndex < encoded.length) {
+    const nextPrefixIndex = prefixIndex + encoded[prefixIndex];
+    decoded.push(...encoded.slice(prefixIndex + 1, nextPrefixIndex), 0);
+    prefixIndex = nextPrefixIndex;
   }
-  return decoded.slice(0, -1);
+  return prefixIndex === encoded.length ? decoded.slice(0, -1) : [];
 }
