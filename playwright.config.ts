@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { getChromiumLaunchOptions } from './scripts/chromium';
+import { getChromiumLaunchOptions } from './dev/driver/chromium';
 import type { AppOptions } from './test/e2e/support/fixtures';
 
 const PORT = Number(process.env.E2E_PORT ?? 5199);

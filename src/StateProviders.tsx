@@ -1,7 +1,6 @@
-import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { createOverlayStore, OverlayStoreContext, type OverlayStore } from '@/hooks/overlay.store';
-import { createQueryClient } from '@/hooks/queryClient';
 import { RepositoriesContext } from '@/hooks/useRepositories';
 import {
   createMachineStores,
@@ -56,7 +55,13 @@ export function StateProviders({
 function createAppState(services: Services): AppState {
   const overlayStore = createOverlayStore();
   const showError = overlayStore.getState().showToast;
-  const queryClient = createQueryClient(showError);
+  // Stored data never goes stale, because the repositories put each write into the cache.
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, staleTime: Infinity },
+      mutations: { networkMode: 'always' },
+    },
+  });
   const repositories = createRepositories(services.storage, (key, value) =>
     queryClient.setQueryData([key], value)
   );

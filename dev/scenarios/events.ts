@@ -1,7 +1,7 @@
 import { createProgramSet, type ProgramSet } from '@/domain/programSet';
 import type { KeyValueStorage } from '@/storage/keyValueStorage';
-import { getSetKey } from '@/storage/ProgramSetRepository';
 import { createRepositories } from '@/storage/repositories';
+import { getSetKey } from '@/storage/setIndex';
 import { generateMaximumSet, generateSets } from '../samples/generateSets';
 import { storeSampleHistory } from '../samples/sampleHistory';
 import { storePrograms } from '../samples/sampleMachines';

@@ -61,7 +61,9 @@ test('shouldRaiseSpins raises only the spins at the old maximum', () => {
 test('a view-only program is invalid on another model', () => {
   const set = createSetFixture({ programs: [VIEW_ONLY_PROGRAM] });
 
-  expect(revalidatePrograms(changeSetModel(set, HE_110, KEEP_SPINS)).programs[0].valid).toBe(false);
+  expect(revalidatePrograms(changeSetModel(set, HE_110, KEEP_SPINS), set).programs[0].valid).toBe(
+    false
+  );
 });
 
 test('a copy for another model keeps its name within 40 characters', () => {

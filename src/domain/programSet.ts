@@ -88,8 +88,11 @@ export function sortBySlot<Item extends { slot: number }>(items: Item[]): Item[]
   return [...items].sort((a, b) => a.slot - b.slot);
 }
 
-/** Validity depends on the set's model and chemicals, so any edit of the set can change it. */
-export function revalidatePrograms(set: ProgramSet): ProgramSet {
+/** Recomputes each program's validity if the set's model or chemicals differ from oldSet's. */
+export function revalidatePrograms(set: ProgramSet, oldSet: ProgramSet): ProgramSet {
+  if (set.modelCode === oldSet.modelCode && set.channelAssignments === oldSet.channelAssignments) {
+    return set;
+  }
   const programs = set.programs.map(program => {
     const valid = isProgramValid(program, set);
     return valid === program.valid ? program : { ...program, valid };

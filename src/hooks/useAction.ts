@@ -1,37 +1,41 @@
-import { useMutation } from '@tanstack/react-query';
-import { useCallback, useRef } from 'react';
+import { useRef } from 'react';
+import useLatestCallback from 'use-latest-callback';
+import { SetFullError } from '@/domain/editing/editPrograms';
+import { SET_FULL_MESSAGE } from '@/domain/format/labels';
+import { useShowToast } from './overlay.store';
 
-export type Action<Input = void, Result = void> = {
-  /** Does nothing while an earlier call is pending, so a double tap acts once. */
-  execute: (input: Input, onSuccess?: (result: Result) => void) => void;
-  isPending: boolean;
-  isError: boolean;
-};
+const SAVE_FAILED_MESSAGE = 'Couldn’t save. Nothing on this phone changed. Try again.';
 
-/** A mutation that the user starts. A failure shows errorMessage, or the default for a failed save. */
+/** Resolves to true if the operation ran and succeeded. Never rejects. */
+export type Action<Input = void, Result = void> = (
+  input: Input,
+  onSuccess?: (result: Result) => void
+) => Promise<boolean>;
+
+/**
+ * Wraps an operation that the user starts. A failure shows errorMessage. A call is ignored while an
+ * earlier one is pending, so a double tap acts once. Unlike useMutation, it causes no re-render.
+ */
 export function useAction<Input = void, Result = void>(
-  mutationFn: (input: Input) => Promise<Result>,
-  errorMessage?: string
+  runOperation: (input: Input) => Promise<Result>,
+  errorMessage = SAVE_FAILED_MESSAGE
 ): Action<Input, Result> {
-  const isRunningRef = useRef(false);
-  const { mutate, isPending, isError } = useMutation({
-    mutationFn: (call: { input: Input; onSuccess?: (result: Result) => void }) =>
-      mutationFn(call.input),
-    meta: { errorMessage },
-    onSuccess: (result, call) => call.onSuccess?.(result),
-    onSettled: () => {
-      isRunningRef.current = false;
-    },
-  });
+  const showToast = useShowToast();
+  const isPendingRef = useRef(false);
 
-  const execute = useCallback<Action<Input, Result>['execute']>(
-    (input, onSuccess) => {
-      if (!isRunningRef.current) {
-        isRunningRef.current = true;
-        mutate({ input, onSuccess });
-      }
-    },
-    [mutate]
-  );
-  return { execute, isPending, isError };
+  return useLatestCallback(async (input: Input, onSuccess?: (result: Result) => void) => {
+    if (isPendingRef.current) {
+      return false;
+    }
+    isPendingRef.current = true;
+    const [outcome] = await Promise.allSettled([runOperation(input)]);
+    isPendingRef.current = false;
+
+    if (outcome.status === 'rejected') {
+      showToast(outcome.reason instanceof SetFullError ? SET_FULL_MESSAGE : errorMessage);
+      return false;
+    }
+    onSuccess?.(outcome.value);
+    return true;
+  });
 }

@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { ProgramSet } from '@/domain/programSet';
-import { getSetKey, SET_INDEX_KEY, type SetIndexEntry } from '@/storage/ProgramSetRepository';
+import { getSetKey, SET_INDEX_KEY, type SetIndexEntry } from '@/storage/setIndex';
 import { useAction, type Action } from './useAction';
 import { useRepositories } from './useRepositories';
 

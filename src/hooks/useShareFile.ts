@@ -1,15 +1,15 @@
-import { useMutation } from '@tanstack/react-query';
 import type { SharedFile } from '@/services/services';
 import { useServices } from '@/services/useServices';
+import { useShowToast } from './overlay.store';
 
-/** Has no pending state, because Android can leave a share's promise pending forever. */
+/** Not an Action, because Android can leave a share pending forever, which would block the next. */
 export function useShareFile(): (file: SharedFile) => void {
   const { files } = useServices();
-  const { mutate } = useMutation({
-    mutationFn: (file: SharedFile) => files.shareFile(file),
-    meta: {
-      errorMessage: 'Couldn’t share the file. Check the phone’s free storage and try again.',
-    },
-  });
-  return mutate;
+  const showToast = useShowToast();
+  return file =>
+    files
+      .shareFile(file)
+      .catch(() =>
+        showToast('Couldn’t share the file. Check the phone’s free storage and try again.')
+      );
 }

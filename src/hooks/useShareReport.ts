@@ -19,7 +19,7 @@ export function useShareReport(report: ReportDefinition, onSettled: () => void):
   const shareFile = useShareFile();
   const [progress, setProgress] = useState(0);
 
-  const { execute } = useAction(async () => {
+  const shareReport = useAction(async () => {
     try {
       const bytes = await report.createPdf({
         unitSystem,
@@ -37,6 +37,8 @@ export function useShareReport(report: ReportDefinition, onSettled: () => void):
     }
   }, 'Couldn’t create the PDF. Try again.');
 
-  useEffect(() => execute(), [execute]);
+  useEffect(() => {
+    shareReport();
+  }, [shareReport]);
   return progress;
 }

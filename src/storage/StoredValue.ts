@@ -44,9 +44,9 @@ export class StoredValue<Value> {
   }
 
   private async storeValue(value: Value): Promise<void> {
-    await this.context.storage.setMany({
-      [this.key]: serializeValue(value, this.definition.schema),
-    });
+    // Validated first, so that the app never stores a value that it cannot read.
+    const json = serializeValue(this.definition.schema.parse(value));
+    await this.context.storage.setMany({ [this.key]: json });
     this.context.onChange(this.key, value);
   }
 }

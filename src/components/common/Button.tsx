@@ -51,7 +51,7 @@ export function Button({
       disabled={isDisabled}
       loading={isLoading}
       maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-      onPress={() => onPress()}
+      onPress={() => !isLoading && onPress()}
       style={[
         styles.button,
         { flexGrow, borderColor: isDisabled ? colors.border : colors.buttonOutline },

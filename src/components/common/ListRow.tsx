@@ -31,9 +31,14 @@ export function ListRow({
   onPress,
   pressableProps,
 }: ListRowProps): ReactElement {
-  const className = `min-h-[60px] flex-1 flex-row items-center gap-3 py-2.5 pl-4 ${
-    accessory ? '' : 'pr-4'
+  const className = `min-h-[60px] flex-row items-center gap-3 py-2.5 pl-4 ${
+    accessory ? 'flex-1' : 'pr-4'
   }`;
+  const titleText = (
+    <Text variant="title" color={titleColor} className="shrink">
+      {title}
+    </Text>
+  );
   const content = (
     <>
       {leading && children ? (
@@ -42,32 +47,39 @@ export function ListRow({
         leading
       )}
       <View className="flex-1">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text variant="title" color={titleColor} className="max-w-full">
-            {title}
-          </Text>
-          {titleDetail ? <Text variant="captionStrong">{titleDetail}</Text> : null}
-        </View>
+        {titleDetail ? (
+          <View className="flex-row items-center justify-between gap-2">
+            {titleText}
+            <Text isCompact variant="captionStrong">
+              {titleDetail}
+            </Text>
+          </View>
+        ) : (
+          titleText
+        )}
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
         {children}
       </View>
       {trailing}
     </>
   );
-  return (
+  const row = onPress ? (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      className={`active:opacity-60 ${className}`}
+      {...pressableProps}>
+      {content}
+    </Pressable>
+  ) : (
+    <View className={className}>{content}</View>
+  );
+  return accessory ? (
     <View className="flex-row items-center">
-      {onPress ? (
-        <Pressable
-          role="button"
-          onPress={() => onPress()}
-          className={`active:opacity-60 ${className}`}
-          {...pressableProps}>
-          {content}
-        </Pressable>
-      ) : (
-        <View className={className}>{content}</View>
-      )}
+      {row}
       {accessory}
     </View>
+  ) : (
+    row
   );
 }

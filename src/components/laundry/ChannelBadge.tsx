@@ -1,28 +1,24 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { getChannelColor } from '@/theme/tokens';
 import { Text } from '../common/Text';
 
 const SIZES = {
-  regular: { className: 'size-8', variant: 'label' },
-  small: { className: 'size-5', variant: 'pill' },
+  regular: { diameter: 32, variant: 'label' },
+  small: { diameter: 20, variant: 'pill' },
 } as const;
 
-export function ChannelBadge({
-  channel,
-  size = 'regular',
-}: {
-  channel: number;
-  size?: keyof typeof SIZES;
-}): ReactElement {
-  const { className, variant } = SIZES[size];
+type ChannelBadgeProps = { channel: number; size?: keyof typeof SIZES };
+
+export function ChannelBadge({ channel, size = 'regular' }: ChannelBadgeProps): ReactElement {
+  const { diameter, variant } = SIZES[size];
   return (
-    <View
-      className={`items-center justify-center rounded-full ${className}`}
-      style={{ backgroundColor: getChannelColor(channel) }}>
-      <Text allowFontScaling={false} variant={variant} color="onFill">
-        {channel}
-      </Text>
-    </View>
+    <Text
+      allowFontScaling={false}
+      variant={variant}
+      color="onFill"
+      className="overflow-hidden rounded-full text-center"
+      style={{ width: diameter, lineHeight: diameter, backgroundColor: getChannelColor(channel) }}>
+      {channel}
+    </Text>
   );
 }

@@ -26,7 +26,7 @@ export function CommonChannelsSheet({
   const updateSet = useUpdateSet(setId);
 
   function handleConfirm(): void {
-    updateSet.execute(set => ({ ...set, channelAssignments: COMMON_CHANNEL_ASSIGNMENTS }), onSaved);
+    updateSet(set => ({ ...set, channelAssignments: COMMON_CHANNEL_ASSIGNMENTS }), onSaved);
   }
 
   return (

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import type { ProgramSet } from '@/domain/programSet';
 import { useProgramSet } from '@/hooks/useProgramSets';
+import { useValueWhileFocused } from '@/hooks/useValueWhileFocused';
 import { LoadingView, StatusView } from '../common/StatusView';
 import { StorageErrorView } from '../common/StorageErrorView';
 import { Header } from '../layout/Header';
@@ -11,8 +12,11 @@ type SetLoaderProps = { setId: string; children: (set: ProgramSet) => ReactEleme
 /** Renders a page once its set has loaded, and the loading and error pages until then. */
 export function SetLoader({ setId, children }: SetLoaderProps): ReactElement {
   const query = useProgramSet(setId);
-  if (query.data) {
-    return children(query.data);
+  const set = useValueWhileFocused(query.data);
+  const page = useMemo(() => set && children(set), [children, set]);
+
+  if (page) {
+    return page;
   }
   return (
     <Page>

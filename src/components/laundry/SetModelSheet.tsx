@@ -27,7 +27,7 @@ export function SetModelSheet({
   const [shouldRaiseSpins, setShouldRaiseSpins] = useState(false);
 
   function saveModel(model: MachineModel): void {
-    updateSet.execute(storedSet => changeSetModel(storedSet, model, { shouldRaiseSpins }), onSaved);
+    updateSet(storedSet => changeSetModel(storedSet, model, { shouldRaiseSpins }), onSaved);
   }
 
   function handlePick(model: MachineModel): void {

@@ -64,7 +64,7 @@ export function SetPickerSheet({
               title={item.name}
               subtitle={item.siteNote}
               trailing={<Pill label={item.modelCode ?? 'No model'} />}
-              onPress={() => readSet.execute(item.id, set => set && onSelect(set))}
+              onPress={() => readSet(item.id, set => set && onSelect(set))}
             />
           )}
           ListEmptyComponent={

@@ -1,4 +1,4 @@
-import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -7,6 +7,7 @@ import {
   type PressableProps,
 } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
+import useLatestCallback from 'use-latest-callback';
 import { useServices } from '@/services/useServices';
 import { SHADOWS } from '@/theme/tokens';
 import { Icon } from '../common/Icon';
@@ -30,9 +31,10 @@ type ReorderableListProps<Item> = {
   /** After a move the list shows the new order at once, until it receives another array. */
   items: Item[];
   renderRow: (row: ReorderableRow<Item>) => ReactNode;
-  onMove: (fromIndex: number, toIndex: number) => void;
-  /** Returns the list to the order of `items`. */
-  hasMoveFailed?: boolean;
+  /** Resolving to false returns the row to its previous index. */
+  onMove: (fromIndex: number, toIndex: number) => Promise<boolean> | void;
+  /** The rows of the first frame. The others follow in small batches. */
+  initialRowCount: number;
   rowGap?: number;
   header: ReactElement;
   footer?: ReactElement;
@@ -43,24 +45,25 @@ export function ReorderableList<Item>({
   items,
   renderRow,
   onMove,
-  hasMoveFailed = false,
+
+  initialRowCount,
   rowGap,
   header,
   footer,
 }: ReorderableListProps<Item>): ReactElement {
   const { haptics } = useServices();
-  const { rows, reorderRows } = useKeyedRows(items, hasMoveFailed);
+  const { rows, reorderRows, restoreRows } = useKeyedRows(items);
+  const [isDragging, setIsDragging] = useState(false);
 
-  const moveRow = useCallback(
-    (fromIndex: number, toIndex: number) => {
-      if (toIndex !== fromIndex && toIndex >= 0 && toIndex < items.length) {
-        haptics.triggerFeedback('tap');
-        reorderRows(fromIndex, toIndex);
-        onMove(fromIndex, toIndex);
+  const moveRow = useLatestCallback(async (fromIndex: number, toIndex: number) => {
+    if (toIndex !== fromIndex && toIndex >= 0 && toIndex < items.length) {
+      haptics.triggerFeedback('tap');
+      reorderRows(fromIndex, toIndex);
+      if ((await onMove(fromIndex, toIndex)) === false) {
+        restoreRows();
       }
-    },
-    [haptics, items.length, onMove, reorderRows]
-  );
+    }
+  });
 
   const renderItem = useCallback(
     ({ item: row, drag, isActive }: RenderItemParams<KeyedRow<Item>>) => {
@@ -86,9 +89,17 @@ export function ReorderableList<Item>({
     <DraggableFlatList
       {...PAGE_SCROLL_PROPS}
       data={rows}
+      initialNumToRender={initialRowCount}
+      maxToRenderPerBatch={4}
+      // The lifted row must stay mounted however far the list scrolls.
+      windowSize={isDragging ? 21 : 2}
+      onDragBegin={() => setIsDragging(true)}
       keyExtractor={row => row.key}
       renderItem={renderItem}
-      onDragEnd={({ from, to }) => moveRow(from, to)}
+      onDragEnd={({ from, to }) => {
+        setIsDragging(false);
+        moveRow(from, to);
+      }}
       animationConfig={DROP_SPRING}
       dragHitSlop={BACK_SWIPE_EDGE}
       containerStyle={styles.container}

@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect, useState } from 'react';
+import { useState } from 'react';
 import { moveItem } from '@/domain/editing/moveItem';
 
 export type KeyedRow<Item> = { key: string; item: Item; index: number };
@@ -6,10 +6,11 @@ export type KeyedRow<Item> = { key: string; item: Item; index: number };
 type KeyedRows<Item> = {
   rows: KeyedRow<Item>[];
   reorderRows: (fromIndex: number, toIndex: number) => void;
+  restoreRows: () => void;
 };
 
 /** Holds the displayed order, which runs ahead of `items` while a move is being saved. */
-export function useKeyedRows<Item>(items: Item[], hasMoveFailed: boolean): KeyedRows<Item> {
+export function useKeyedRows<Item>(items: Item[]): KeyedRows<Item> {
   const [rows, setRows] = useState(() => assignKeys(items, []));
   const [syncedItems, setSyncedItems] = useState(items);
   if (items !== syncedItems) {
@@ -17,18 +18,11 @@ export function useKeyedRows<Item>(items: Item[], hasMoveFailed: boolean): Keyed
     setRows(assignKeys(items, rows));
   }
 
-  useLayoutEffect(() => {
-    if (hasMoveFailed) {
-      setRows(currentRows => assignKeys(items, currentRows));
-    }
-  }, [hasMoveFailed, items]);
-
-  const reorderRows = useCallback(
-    (fromIndex: number, toIndex: number) =>
-      setRows(currentRows => moveItem(currentRows, fromIndex, toIndex)),
-    []
-  );
-  return { rows, reorderRows };
+  return {
+    rows,
+    reorderRows: (fromIndex, toIndex) => setRows(current => moveItem(current, fromIndex, toIndex)),
+    restoreRows: () => setRows(current => [...current].sort((a, b) => a.index - b.index)),
+  };
 }
 
 /**

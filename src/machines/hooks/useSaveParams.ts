@@ -1,21 +1,15 @@
-import {
-  ControllerError,
-  getErrorCode,
-  type ControllerErrorCode,
-} from '@/controller/controllerError';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { ControllerError } from '@/controller/controllerError';
 import { findChangedParams, type ControllerParams } from '@/domain/maintenance';
 import { useShowToast } from '@/hooks/overlay.store';
-import { useAction, type Action } from '@/hooks/useAction';
 import { useRepositories } from '@/hooks/useRepositories';
 import { useServices } from '@/services/useServices';
 import { useConnectionStore } from '../store/machineStores';
 import { runLoggedTransfer } from '../store/runLoggedTransfer';
 import { useMachine } from './useMachine';
 
-export type SaveOutcome = 'saved' | ControllerErrorCode;
-
 /** Writes the edited parameters and reads them back into the machine's snapshot. */
-export function useSaveParams(): Action<Partial<ControllerParams>, SaveOutcome> {
+export function useSaveParams(): UseMutationResult<void, Error, Partial<ControllerParams>> {
   const dependencies = {
     services: useServices(),
     repositories: useRepositories(),
@@ -37,12 +31,13 @@ export function useSaveParams(): Action<Partial<ControllerParams>, SaveOutcome> 
     }
   }
 
-  return useAction(edits =>
-    runLoggedTransfer(dependencies, {
-      direction: 'params',
-      adapter,
-      set: null,
-      runTransfer: () => writeAndVerify(edits),
-    }).then((): SaveOutcome => 'saved', getErrorCode)
-  );
+  return useMutation({
+    mutationFn: edits =>
+      runLoggedTransfer(dependencies, {
+        direction: 'params',
+        adapter,
+        set: null,
+        runTransfer: () => writeAndVerify(edits),
+      }),
+  });
 }

@@ -62,7 +62,7 @@ function CopyPreviewSheet({
   }
 
   function handleCopy(): void {
-    updateSet.execute(
+    updateSet(
       storedSet => addPrograms(storedSet, [content]),
       () => {
         onClose();

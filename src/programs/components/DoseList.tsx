@@ -14,12 +14,12 @@ export function DoseList({ doses, channelAssignments }: DoseListProps): ReactEle
   return (
     <>
       {doses.map(dose => (
-        <View key={dose.channel} className="mt-1 flex-row flex-wrap items-center gap-x-1.5">
+        <View key={dose.channel} className="mt-1 flex-row items-center gap-x-1.5">
           <ChannelBadge size="small" channel={dose.channel} />
-          <Text isCompact variant="caption" className="grow basis-16">
+          <Text isCompact variant="caption" className="flex-1">
             {getChannelName(channelAssignments, dose.channel)}
           </Text>
-          <Text isCompact variant="caption">
+          <Text isCompact variant="caption" className="max-w-[45%] text-right">
             {formatDoseAmount(dose, { unitSystem, channelAssignments })}
           </Text>
         </View>

@@ -35,7 +35,7 @@ export function ProgramActions({
   const showToast = useShowToast();
 
   function handleDuplicate(): void {
-    updateSet.execute(
+    updateSet(
       storedSet => addPrograms(storedSet, [program]),
       () => {
         onClose();
@@ -52,10 +52,7 @@ export function ProgramActions({
           label="Program name"
           initialName={program.name}
           onSubmit={name =>
-            updateSet.execute(
-              storedSet => updateProgram(storedSet, program.id, () => ({ name })),
-              onClose
-            )
+            updateSet(storedSet => updateProgram(storedSet, program.id, () => ({ name })), onClose)
           }
           onClose={onClose}
         />
@@ -66,7 +63,7 @@ export function ProgramActions({
           set={set}
           program={program}
           onSelect={slot =>
-            updateSet.execute(storedSet => swapSlots(storedSet, program.slot, slot), onClose)
+            updateSet(storedSet => swapSlots(storedSet, program.slot, slot), onClose)
           }
           onClose={onClose}
         />
@@ -80,9 +77,7 @@ export function ProgramActions({
           title={`Delete “${program.name}”?`}
           message={`The program is deleted for good, and slot ${program.slot} becomes empty.`}
           confirmLabel="Delete"
-          onConfirm={() =>
-            updateSet.execute(storedSet => deleteProgram(storedSet, program.id), onDeleted)
-          }
+          onConfirm={() => updateSet(storedSet => deleteProgram(storedSet, program.id), onDeleted)}
           onCancel={onClose}
         />
       );

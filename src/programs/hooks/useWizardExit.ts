@@ -54,12 +54,12 @@ export function useWizardExit(
   }
 
   function closeWizard(): void {
-    deleteDraft.execute();
+    deleteDraft();
     leavePage();
   }
 
   function finishProgram(): void {
-    updateSet.execute(
+    updateSet(
       storedSet => applyDraft(storedSet, draft),
       () => {
         closeWizard();

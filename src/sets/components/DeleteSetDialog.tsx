@@ -18,7 +18,7 @@ export function DeleteSetDialog({ set, onDeleted, onCancel }: DeleteSetDialogPro
   );
 
   function handleDeleted(): void {
-    deleteDrafts.execute();
+    deleteDrafts();
     onDeleted();
   }
 
@@ -28,7 +28,7 @@ export function DeleteSetDialog({ set, onDeleted, onCancel }: DeleteSetDialogPro
       title={`Delete “${set.name}”?`}
       message="The set and its programs are deleted from this phone for good. Machines keep their programs."
       confirmLabel="Delete"
-      onConfirm={() => deleteSet.execute(undefined, handleDeleted)}
+      onConfirm={() => deleteSet(undefined, handleDeleted)}
       onCancel={onCancel}
     />
   );

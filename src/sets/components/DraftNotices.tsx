@@ -29,7 +29,7 @@ export function DraftNotices({
         tone="danger"
         title="Unfinished programs can’t be read."
         message="Saved sets are not affected. Tap to discard the unfinished work."
-        onPress={() => clearDrafts.execute()}
+        onPress={() => clearDrafts()}
       />
     );
   }

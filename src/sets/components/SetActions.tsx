@@ -38,7 +38,7 @@ export function SetActions({
   }
 
   function handleDuplicate(): void {
-    addSet.execute(createProgramSet(getSetContent(set), 'local'), copy => {
+    addSet(createProgramSet(getSetContent(set), 'local'), copy => {
       onClose();
       showToast(`Saved a copy as “${copy.name}”`);
     });
@@ -56,9 +56,7 @@ export function SetActions({
         <SetDetailsSheet
           title="Rename set"
           initialDetails={set}
-          onSubmit={details =>
-            updateSet.execute(storedSet => ({ ...storedSet, ...details }), onClose)
-          }
+          onSubmit={details => updateSet(storedSet => ({ ...storedSet, ...details }), onClose)}
           onClose={onClose}
         />
       );

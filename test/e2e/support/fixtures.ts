@@ -1,6 +1,6 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 import axe from 'axe-core';
-import { AppDriver } from './AppDriver';
+import { AppDriver } from '../../../dev/driver/AppDriver';
 
 export type AppOptions = { screenshotDirectory: string | null };
 
@@ -32,7 +32,7 @@ export const test = baseTest.extend<Fixtures & AppOptions>({
     await page.emulateMedia({ reducedMotion: 'reduce' });
     await emulateSafeArea(page);
     await runTest(async (name, expectedText) => {
-      await app.expectText(expectedText);
+      await app.waitForText(expectedText);
       if (screenshotDirectory) {
         await page.waitForFunction(() => !document.querySelector('#phone [style*="opacity: 0."]'));
         await page.screenshot({

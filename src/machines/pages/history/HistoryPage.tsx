@@ -42,7 +42,7 @@ export function HistoryPage(): ReactElement {
         <StorageErrorView
           title="The history can’t be read"
           onRetry={logs.refetch}
-          onClear={clearLogs.execute}
+          onClear={clearLogs}
         />
       )}
       {logs.isSuccess && (

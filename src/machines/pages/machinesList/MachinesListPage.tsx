@@ -36,7 +36,7 @@ export function MachinesListPage(): ReactElement {
         <StorageErrorView
           title="Your machines can’t be listed"
           onRetry={devices.refetch}
-          onClear={clearDevices.execute}
+          onClear={clearDevices}
         />
       )}
       {devices.isSuccess && (

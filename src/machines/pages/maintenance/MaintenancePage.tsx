@@ -16,7 +16,7 @@ import { CountersCard } from '../../components/CountersCard';
 import { useDeviceRecord } from '../../hooks/useDeviceRecord';
 import { useMachine, useMachineName } from '../../hooks/useMachine';
 import { useMachineRefresh } from '../../hooks/useMachineRefresh';
-import { useSaveParams, type SaveOutcome } from '../../hooks/useSaveParams';
+import { useSaveParams } from '../../hooks/useSaveParams';
 import { useConnectionStore } from '../../store/machineStores';
 import { ParamsForm } from './ui/ParamsForm';
 import { SaveOutcomeNotice } from './ui/SaveOutcomeNotice';
@@ -30,7 +30,6 @@ export function MaintenancePage(): ReactElement {
   const saveParams = useSaveParams();
   const { hasInvalidField, registerInvalidField } = useFormValidity();
   const [edits, setEdits] = useState<Partial<ControllerParams>>({});
-  const [outcome, setOutcome] = useState<SaveOutcome | null>(null);
   const [isDiscardOpen, setIsDiscardOpen] = useState(false);
 
   const params = { ...snapshot, ...edits };
@@ -38,22 +37,21 @@ export function MaintenancePage(): ReactElement {
   const leavePage = useLeaveGuard(hasChanges, () => setIsDiscardOpen(true));
   const refreshErrorCode = refresh.isError ? getErrorCode(refresh.error) : null;
   const linkErrorCode = connection.status === 'failed' ? connection.errorCode : refreshErrorCode;
-  const unchangedHint = hasChanges || outcome ? null : 'Change a parameter to save it.';
+  const hasSaveResult = saveParams.isSuccess || saveParams.isError;
+  const unchangedHint = hasChanges || hasSaveResult ? null : 'Change a parameter to save it.';
 
   function handleEdit(changes: Partial<ControllerParams>): void {
+    if (!saveParams.isPending) {
+      saveParams.reset();
+    }
     setEdits({ ...edits, ...changes });
-    setOutcome(null);
   }
 
   function handleSave(): void {
     Keyboard.dismiss();
-    setOutcome(null);
-    saveParams.execute(edits, newOutcome => {
-      setOutcome(newOutcome);
-      // Edits made while the save was running are kept.
-      setEdits(currentEdits =>
-        newOutcome === 'saved' && currentEdits === edits ? {} : currentEdits
-      );
+    // Edits made while the save is pending are kept.
+    saveParams.mutate(edits, {
+      onSuccess: () => setEdits(current => (current === edits ? {} : current)),
     });
   }
 
@@ -75,7 +73,9 @@ export function MaintenancePage(): ReactElement {
         }
       />
       <PageContent>
-        {linkErrorCode && !outcome && <ControllerErrorNotice errorCode={linkErrorCode} />}
+        {linkErrorCode && !saveParams.isError && (
+          <ControllerErrorNotice errorCode={linkErrorCode} />
+        )}
         <SectionTitle title="Counters" />
         <CountersCard snapshot={snapshot} previousSnapshot={previousSnapshot} />
         <SectionTitle title="Parameters" />
@@ -86,8 +86,8 @@ export function MaintenancePage(): ReactElement {
       <BottomBar
         hint={hasInvalidField ? 'Correct the marked value to save.' : unchangedHint}
         notice={
-          outcome && (
-            <SaveOutcomeNotice outcome={outcome} params={params} readBackParams={snapshot} />
+          hasSaveResult && (
+            <SaveOutcomeNotice error={saveParams.error} params={params} readBackParams={snapshot} />
           )
         }>
         <Button

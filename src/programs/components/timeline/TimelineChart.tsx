@@ -109,15 +109,20 @@ function BathColumn({
           fill={colors.text}>{`${bath.levelPct}%`}</SvgText>
       )}
       {badges.map(badge => (
-        <Fragment key={badge.channel}>
-          <Circle
-            cx={badge.x}
-            cy={badge.y}
-            r={BADGE_RADIUS}
-            fill={getChannelColor(badge.channel)}
-          />
-          <SvgText x={badge.x} y={badge.y + 3.8} fill={colors.onFill}>
-            {String(badge.channel)}
+        <Fragment key={badge.label}>
+          {badge.channel !== null && (
+            <Circle
+              cx={badge.x}
+              cy={badge.y}
+              r={BADGE_RADIUS}
+              fill={getChannelColor(badge.channel)}
+            />
+          )}
+          <SvgText
+            x={badge.x}
+            y={badge.y + 3.8}
+            fill={badge.channel === null ? colors.text : colors.onFill}>
+            {badge.label}
           </SvgText>
         </Fragment>
       ))}

@@ -9,7 +9,8 @@ const COLUMN_GAP = 2;
 const MIN_COLUMN_WIDTH = 26;
 const TEMPERATURE_TOP = 20;
 const TEMPERATURE_HEIGHT = 60;
-const MIN_LEVEL_HEIGHT = 56;
+const LEVEL_HEIGHT = 62;
+const MAX_BADGE_ROW_COUNT = 3;
 
 export type TimelineColumn = {
   bath: Bath;
@@ -19,7 +20,8 @@ export type TimelineColumn = {
   levelHeight: number;
   /** Null for a bath without heating. */
   temperatureY: number | null;
-  badges: { channel: number; x: number; y: number }[];
+  /** If not all doses fit, the last badge has no channel and counts the rest. */
+  badges: { channel: number | null; label: string; x: number; y: number }[];
 };
 
 export type TimelineLayout = { columns: TimelineColumn[]; baselineY: number };
@@ -30,25 +32,19 @@ export function layOutTimeline(baths: Bath[], chartWidth: number): TimelineLayou
   const totalWidth = chartWidth + COLUMN_GAP;
   const minWidth = Math.min(MIN_COLUMN_WIDTH, totalWidth / baths.length);
   const widthPerMin = (totalWidth - minWidth * baths.length) / bathTimeMin;
-  const widths = baths.map(bath => minWidth + bath.durationMin * widthPerMin - COLUMN_GAP);
-
-  const badgeRowCounts = baths.map((bath, index) =>
-    Math.ceil(getEnabledChannels(bath.dosing).length / countBadgesPerRow(widths[index]))
-  );
-  const levelAreaHeight = Math.max(MIN_LEVEL_HEIGHT, Math.max(...badgeRowCounts) * BADGE_PITCH + 8);
-  const baselineY = (peakTempC > 0 ? TEMPERATURE_TOP + TEMPERATURE_HEIGHT : 0) + levelAreaHeight;
+  const baselineY = (peakTempC > 0 ? TEMPERATURE_TOP + TEMPERATURE_HEIGHT : 0) + LEVEL_HEIGHT;
   const peakLevelPct = Math.max(1, ...baths.map(bath => bath.levelPct));
 
   const columns = baths.map((bath, index) => {
     const startMin = calculateBathTimeMin(baths.slice(0, index));
     const x = index * minWidth + startMin * widthPerMin;
-    const width = widths[index];
+    const width = minWidth + bath.durationMin * widthPerMin - COLUMN_GAP;
     return {
       bath,
       x,
       width,
       startMin,
-      levelHeight: Math.max(2, (bath.levelPct / peakLevelPct) * levelAreaHeight),
+      levelHeight: Math.max(2, (bath.levelPct / peakLevelPct) * LEVEL_HEIGHT),
       temperatureY:
         bath.tempC === 0
           ? null
@@ -77,15 +73,16 @@ function layOutBadges(
   width: number,
   baselineY: number
 ): TimelineColumn['badges'] {
-  const countPerRow = Math.min(channels.length, countBadgesPerRow(width));
-  const rowCount = Math.ceil(channels.length / countPerRow);
-  return channels.map((channel, index) => ({
-    channel,
-    x: x + width / 2 + ((index % countPerRow) - (countPerRow - 1) / 2) * BADGE_PITCH,
-    y: baselineY + 4 - (rowCount - Math.floor(index / countPerRow)) * BADGE_PITCH,
-  }));
-}
-
-function countBadgesPerRow(columnWidth: number): number {
-  return Math.max(1, Math.floor(columnWidth / BADGE_PITCH));
+  const countPerRow = Math.min(channels.length, Math.max(1, Math.floor(width / BADGE_PITCH)));
+  const badgeCount = Math.min(channels.length, countPerRow * MAX_BADGE_ROW_COUNT);
+  const rowCount = Math.ceil(badgeCount / countPerRow);
+  return channels.slice(0, badgeCount).map((channel, index) => {
+    const isOverflow = index === badgeCount - 1 && badgeCount < channels.length;
+    return {
+      channel: isOverflow ? null : channel,
+      label: isOverflow ? `+${channels.length - index}` : String(channel),
+      x: x + width / 2 + ((index % countPerRow) - (countPerRow - 1) / 2) * BADGE_PITCH,
+      y: baselineY + 4 - (rowCount - Math.floor(index / countPerRow)) * BADGE_PITCH,
+    };
+  });
 }

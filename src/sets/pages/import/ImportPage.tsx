@@ -25,7 +25,7 @@ export function ImportPage({ navigation, route }: PageProps<'Import'>): ReactEle
   useAnnouncement(result?.isValid === false ? REFUSAL_TITLE : null);
 
   function importSet(content: SetContent): void {
-    addSet.execute(createProgramSet(content, 'imported'), set =>
+    addSet(createProgramSet(content, 'imported'), set =>
       navigation.replace('SetEditor', { setId: set.id })
     );
   }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { IconButton } from '@/components/common/IconButton';
 import { LoadingView } from '@/components/common/StatusView';
 import { StorageErrorView } from '@/components/common/StorageErrorView';
@@ -9,6 +9,7 @@ import { Page } from '@/components/layout/Page';
 import { formatCount } from '@/domain/format/quantities';
 import { createProgramSet } from '@/domain/programSet';
 import { useAddSet, useSetIndex } from '@/hooks/useProgramSets';
+import { useValueWhileFocused } from '@/hooks/useValueWhileFocused';
 import { SetDetailsSheet, type SetDetails } from '../../components/SetDetailsSheet';
 import { usePickSetFile } from '../../hooks/usePickSetFile';
 import { NoSetsView } from './ui/NoSetsView';
@@ -20,11 +21,12 @@ export function SetsListPage(): ReactElement {
   const addSet = useAddSet();
   const pickSetFile = usePickSetFile();
   const [isCreateOpen, setIsCreateOpen] = useState(false);
-  const entries = index.data ?? [];
+  const openCreateSheet = useCallback(() => setIsCreateOpen(true), []);
+  const entries = useValueWhileFocused(index.data) ?? [];
 
   function handleCreate(details: SetDetails): void {
     const content = { ...details, modelCode: null, channelAssignments: [], programs: [] };
-    addSet.execute(createProgramSet(content, 'local'), set => {
+    addSet(createProgramSet(content, 'local'), set => {
       setIsCreateOpen(false);
       navigation.navigate('SetEditor', { setId: set.id });
     });
@@ -45,7 +47,7 @@ export function SetsListPage(): ReactElement {
             variant="header"
             icon="download-outline"
             label="Import a set"
-            onPress={pickSetFile.execute}
+            onPress={pickSetFile}
           />
         }
       />
@@ -53,10 +55,10 @@ export function SetsListPage(): ReactElement {
       {index.isError && (
         <StorageErrorView title="Your sets can’t be listed" onRetry={index.refetch} />
       )}
-      {index.data?.length === 0 && (
-        <NoSetsView onCreate={() => setIsCreateOpen(true)} onImport={pickSetFile.execute} />
+      {index.isSuccess && entries.length === 0 && (
+        <NoSetsView onCreate={openCreateSheet} onImport={pickSetFile} />
       )}
-      {entries.length > 0 && <SetList entries={entries} onCreate={() => setIsCreateOpen(true)} />}
+      {entries.length > 0 && <SetList entries={entries} onCreate={openCreateSheet} />}
       {isCreateOpen && (
         <SetDetailsSheet
           title="New program set"

@@ -47,7 +47,7 @@ export function SettingsPage(): ReactElement {
             values={UNIT_SYSTEMS}
             valueLabels={UNIT_SYSTEM_LABELS}
             selectedValue={settings.unitSystem}
-            onChange={unitSystem => saveSettings.execute({ unitSystem })}
+            onChange={unitSystem => saveSettings({ unitSystem })}
           />
           <Text variant="caption">{`Shows ${temperature.symbol}, ${mass.symbol} and ${volume.symbol}. Your programs don’t change.`}</Text>
         </Card>
@@ -58,7 +58,7 @@ export function SettingsPage(): ReactElement {
             values={THEME_MODES}
             valueLabels={THEME_MODE_LABELS}
             selectedValue={settings.themeMode}
-            onChange={themeMode => saveSettings.execute({ themeMode })}
+            onChange={themeMode => saveSettings({ themeMode })}
           />
         </Card>
         <SectionTitle title="About" />

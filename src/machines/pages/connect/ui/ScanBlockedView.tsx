@@ -70,7 +70,7 @@ export function ScanBlockedView({
         {systemAction && (
           <Button
             label={systemAction.label}
-            onPress={() => openSettings.execute(systemAction, () => setHasLeftApp(true))}
+            onPress={() => openSettings(systemAction, () => setHasLeftApp(true))}
             flexGrow={2}
           />
         )}

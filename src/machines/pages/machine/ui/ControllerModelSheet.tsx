@@ -1,10 +1,10 @@
+import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { ModelPickerSheet } from '@/components/laundry/ModelPickerSheet';
 import { getErrorCode } from '@/controller/controllerError';
 import type { MachineModel } from '@/domain/machineModels';
 import { useShowToast } from '@/hooks/overlay.store';
-import { useAction } from '@/hooks/useAction';
 import { ERROR_TEXTS } from '../../../components/errorTexts';
 import { useDeviceRecord } from '../../../hooks/useDeviceRecord';
 import { useMachine } from '../../../hooks/useMachine';
@@ -17,22 +17,28 @@ export function ControllerModelSheet({ onClose }: { onClose: () => void }): Reac
   const { device } = useDeviceRecord(machine.adapter.deviceId);
   const chooseModel = useConnectionStore(state => state.chooseModel);
   const showToast = useShowToast();
-  const saveModel = useAction((model: MachineModel) =>
-    chooseModel(model).then(onClose, showFailure)
-  );
+  const saveModel = useMutation({
+    mutationFn: chooseModel,
+    onSuccess: onClose,
+    onError: showFailure,
+  });
   const [pendingModel, setPendingModel] = useState<MachineModel | null>(null);
 
   function showFailure(error: unknown): void {
     const { title, advice } = ERROR_TEXTS[getErrorCode(error)];
-    setPendingModel(null);
     showToast(`The model is not confirmed. ${title}. ${advice}`);
+  }
+
+  function confirmModel(model: MachineModel): void {
+    setPendingModel(null);
+    saveModel.mutate(model);
   }
 
   function handlePick(model: MachineModel): void {
     if (machine.model && machine.model !== model) {
       setPendingModel(model);
     } else {
-      saveModel.execute(model);
+      confirmModel(model);
     }
   }
 
@@ -51,7 +57,7 @@ export function ControllerModelSheet({ onClose }: { onClose: () => void }): Reac
           title={`Change to ${pendingModel.code}?`}
           message="The programs stored on this machine would then run at other speeds and water levels. Write a set for the new model before it washes again."
           confirmLabel="Change model"
-          onConfirm={() => saveModel.execute(pendingModel)}
+          onConfirm={() => confirmModel(pendingModel)}
           onCancel={() => setPendingModel(null)}
         />
       )}

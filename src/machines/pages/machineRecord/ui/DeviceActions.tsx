@@ -31,7 +31,7 @@ export function DeviceActions({ device, onForgotten, onClose }: DeviceActionsPro
           label="Machine name"
           initialName={device.label ?? ''}
           maxLength={MAX_DEVICE_LABEL_LENGTH}
-          onSubmit={label => saveLabel.execute(label, onClose)}
+          onSubmit={label => saveLabel(label, onClose)}
           onClose={onClose}
         />
       );
@@ -42,7 +42,7 @@ export function DeviceActions({ device, onForgotten, onClose }: DeviceActionsPro
           title={`Forget “${getDeviceName(device)}”?`}
           message="Its name and counters are deleted from this phone. Its transfers stay in History, and the machine itself is not changed."
           confirmLabel="Forget"
-          onConfirm={() => forgetDevice.execute(undefined, onForgotten)}
+          onConfirm={() => forgetDevice(undefined, onForgotten)}
           onCancel={onClose}
         />
       );

@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { Notice, type NoticeProps } from '@/components/common/Notice';
+import { getErrorCode } from '@/controller/controllerError';
 import { formatParam, PARAM_LABELS } from '@/domain/format/describeMaintenance';
 import { findChangedParams, type ControllerParams } from '@/domain/maintenance';
 import type { UnitSystem } from '@/domain/units';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useSettings } from '@/hooks/useSettings';
 import { ERROR_TEXTS } from '../../../components/errorTexts';
-import type { SaveOutcome } from '../../../hooks/useSaveParams';
 
 type SaveOutcomeNoticeProps = {
-  outcome: SaveOutcome;
+  /** Null if the save succeeded. */
+  error: Error | null;
   params: ControllerParams;
   readBackParams: ControllerParams;
 };
@@ -21,18 +22,19 @@ export function SaveOutcomeNotice(props: SaveOutcomeNoticeProps): ReactElement {
 }
 
 function describeOutcome(
-  { outcome, params, readBackParams }: SaveOutcomeNoticeProps,
+  { error, params, readBackParams }: SaveOutcomeNoticeProps,
   unitSystem: UnitSystem
 ): NoticeProps {
-  if (outcome === 'saved') {
+  if (!error) {
     return {
       tone: 'success',
       title: 'Saved and read back.',
       message: 'The machine confirms these values.',
     };
   }
-  const { title, advice } = ERROR_TEXTS[outcome];
-  if (outcome === 'VERIFICATION_FAILED') {
+  const errorCode = getErrorCode(error);
+  const { title, advice } = ERROR_TEXTS[errorCode];
+  if (errorCode === 'VERIFICATION_FAILED') {
     const mismatches = findChangedParams(params, readBackParams).map(
       name =>
         `${PARAM_LABELS[name]} is ${formatParam(
@@ -44,6 +46,6 @@ function describeOutcome(
     return { tone: 'danger', title: `${title}.`, message: [...mismatches, advice].join(' ') };
   }
   const machineState =
-    outcome === 'MACHINE_RUNNING' ? 'Nothing was saved.' : 'The change is not confirmed.';
+    errorCode === 'MACHINE_RUNNING' ? 'Nothing was saved.' : 'The change is not confirmed.';
   return { tone: 'danger', title: `${title}.`, message: `${machineState} ${advice}` };
 }

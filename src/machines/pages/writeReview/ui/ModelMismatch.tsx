@@ -26,7 +26,7 @@ export function ModelMismatch({ subtitle, set, model }: ModelMismatchProps): Rea
   const setModel = findModelByCode(set.modelCode);
 
   function saveCopy(): void {
-    saveModelCopy.execute(copySetForModel(set, model, { shouldRaiseSpins }), copy =>
+    saveModelCopy(copySetForModel(set, model, { shouldRaiseSpins }), copy =>
       navigation.navigate('WriteReview', { setId: copy.id, originalSetId: set.id })
     );
   }

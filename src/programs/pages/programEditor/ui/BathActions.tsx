@@ -19,7 +19,7 @@ export function BathActions({ program, bath, onClose }: BathActionsProps): React
   const bathCount = program.baths.length;
 
   function saveEdit(getNewBaths: (baths: Bath[]) => Bath[]): void {
-    updateBaths.execute(getNewBaths, onClose);
+    updateBaths(getNewBaths, onClose);
   }
 
   switch (view) {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { Button } from '@/components/common/Button';
 import { Card, CardSegment } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
@@ -42,37 +43,37 @@ export function BathList({
   const { baths } = program;
   const isProgramFull = baths.length === MAX_BATH_COUNT;
 
-  function openBath(bathIndex: number, step: WizardStep): void {
-    navigation.navigate('Wizard', { draft: createEditDraft(program, bathIndex, step) });
-  }
-
   function addBath(): void {
     navigation.navigate('Wizard', { draft: appendBath(createEditDraft(program, 0, 'fill')) });
   }
 
-  function renderRow(row: ReorderableRow<Bath>): ReactElement {
-    const bath = row.item;
-    return (
+  // Stable callbacks let the list re-render only the rows whose bath changed.
+  const openBath = useLatestCallback((bathIndex: number, step: WizardStep) =>
+    navigation.navigate('Wizard', { draft: createEditDraft(program, bathIndex, step) })
+  );
+  const renderRow = useCallback(
+    (row: ReorderableRow<Bath>) => (
       <CardSegment isFirst={row.index === 0} isLast={row.index === baths.length - 1}>
         <BathRow
-          bath={bath}
-          onPress={() => openBath(bath.index, 'review')}
+          bath={row.item}
+          onPress={() => openBath(row.index, 'review')}
           pressableProps={getLongPressDragProps(row)}
           accessory={
             <IconButton
               icon="ellipsis-vertical"
-              label={`Actions for bath ${bath.index + 1}`}
-              onPress={() => setMenuBath(bath)}
+              label={`Actions for bath ${row.index + 1}`}
+              onPress={() => setMenuBath(row.item)}
             />
           }>
           <DoseList
-            doses={getDoseIntervals(bath.dosing)}
+            doses={getDoseIntervals(row.item.dosing)}
             channelAssignments={set.channelAssignments}
           />
         </BathRow>
       </CardSegment>
-    );
-  }
+    ),
+    [baths.length, openBath, set.channelAssignments]
+  );
 
   const header = (
     <>
@@ -98,11 +99,11 @@ export function BathList({
     <>
       <ReorderableList
         items={baths}
+        initialRowCount={3}
         renderRow={renderRow}
         onMove={(fromIndex, toIndex) =>
-          updateBaths.execute(storedBaths => moveBath(storedBaths, fromIndex, toIndex))
+          updateBaths(storedBaths => moveBath(storedBaths, fromIndex, toIndex))
         }
-        hasMoveFailed={updateBaths.isError}
         header={header}
         footer={<TotalsCard baths={baths} channelAssignments={set.channelAssignments} />}
       />

@@ -81,9 +81,7 @@ export function AddTemplatesSheet({
       submitLabel={`Add ${formatCount(programs.length, 'program')}`}
       isSubmitDisabled={invalidProgram !== undefined}
       hasUnsavedChanges={doseTimes !== DEFAULT_DOSE_TIMES}
-      onSubmit={() =>
-        updateSet.execute(storedSet => addPrograms(storedSet, programs), navigation.goBack)
-      }
+      onSubmit={() => updateSet(storedSet => addPrograms(storedSet, programs), navigation.goBack)}
       onClose={onClose}>
       {invalidProgram && (
         <Notice

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
 import { RowCard } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
@@ -21,7 +21,8 @@ export function ReviewStep({
   const { draft, appliedPreset } = wizard;
   const [openModal, setOpenModal] = useState<'programName' | 'bathName' | 'delete' | null>(null);
   const closeModal = (): void => setOpenModal(null);
-  const otherBaths = draft.baths.filter(other => other !== bath);
+  // They start below the visible area, so they can wait for the second frame.
+  const otherBaths = useDeferredValue(draft.baths, []).filter(other => other.index !== bath.index);
   const editIcon = <Icon name="create-outline" />;
 
   function renameProgram(name: string): void {

@@ -35,7 +35,7 @@ export function ChannelSheet({ set, channel, onClose }: ChannelSheetProps): Reac
   } = { ...savedAssignment, ...edits };
 
   function saveAssignment(assignment: ChannelAssignment | null): void {
-    updateSet.execute(
+    updateSet(
       storedSet => ({
         ...storedSet,
         channelAssignments: replaceAssignment(storedSet.channelAssignments, channel, assignment),

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { Card, CardSegment, RowCard } from '@/components/common/Card';
 import { IconTile } from '@/components/common/IconTile';
@@ -27,6 +27,9 @@ export function ImportPreview({
   const { programs, channelAssignments } = content;
   const uniqueName = createUniqueSetName(content.name, useSetIndex().data ?? []);
   const invalidCount = programs.filter(program => !isProgramValid(program, content)).length;
+
+  // The chemicals follow the programs, so they can wait for the second frame.
+  const isFooterShown = useDeferredValue(channelAssignments.length > 0, false);
 
   const header = (
     <View className="gap-3 pb-3">
@@ -77,8 +80,10 @@ export function ImportPreview({
     <FlatList
       {...PAGE_SCROLL_PROPS}
       data={programs}
+      initialNumToRender={7}
+      windowSize={3}
       ListHeaderComponent={header}
-      ListFooterComponent={channelAssignments.length > 0 ? footer : null}
+      ListFooterComponent={isFooterShown ? footer : null}
       renderItem={({ item: program, index }) => (
         <CardSegment isFirst={index === 0} isLast={index === programs.length - 1}>
           <ListRow

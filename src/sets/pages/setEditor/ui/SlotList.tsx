@@ -11,16 +11,15 @@ import { SlotRow } from './SlotRow';
 
 export function SlotList({ set }: { set: ProgramSet }): ReactElement {
   const { id: setId, modelCode, channelAssignments } = set;
-  const { execute: updateSet, isError } = useUpdateSet(setId);
+  const updateSet = useUpdateSet(setId);
   const [menuProgram, setMenuProgram] = useState<Program | null>(null);
   const slotPrograms = useMemo(() => SLOTS.map(slot => findProgram(set, slot)), [set]);
 
-  // Stable callbacks let the list re-render only the rows whose program changed.
-  const handleMove = useCallback(
-    (fromIndex: number, toIndex: number) =>
-      updateSet(storedSet => moveSlot(storedSet, SLOTS[fromIndex], SLOTS[toIndex])),
-    [updateSet]
-  );
+  function handleMove(fromIndex: number, toIndex: number): Promise<boolean> {
+    return updateSet(storedSet => moveSlot(storedSet, SLOTS[fromIndex], SLOTS[toIndex]));
+  }
+
+  // A stable callback lets the list re-render only the rows whose program changed.
   const renderRow = useCallback(
     (row: ReorderableRow<Program | null>) => (
       <SlotRow
@@ -37,9 +36,9 @@ export function SlotList({ set }: { set: ProgramSet }): ReactElement {
     <>
       <ReorderableList
         items={slotPrograms}
+        initialRowCount={7}
         renderRow={renderRow}
         onMove={handleMove}
-        hasMoveFailed={isError}
         header={<SetOverview set={set} />}
       />
       {menuProgram && (

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, View, type ListRenderItemInfo } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { SearchField } from '@/components/common/SearchField';
@@ -6,13 +6,13 @@ import { SectionTitle } from '@/components/common/SectionTitle';
 import { NoMatchingSets } from '@/components/laundry/SetPickerSheet';
 import { PAGE_SCROLL_PROPS } from '@/components/layout/Page';
 import { searchSets } from '@/domain/programSet';
-import type { SetIndexEntry } from '@/storage/ProgramSetRepository';
+import type { SetIndexEntry } from '@/storage/setIndex';
 import { DraftNotices } from '../../../components/DraftNotices';
 import { SetRow } from './SetRow';
 
 type SetListProps = { entries: SetIndexEntry[]; onCreate: () => void };
 
-export function SetList({ entries, onCreate }: SetListProps): ReactElement {
+export const SetList = memo(({ entries, onCreate }: SetListProps): ReactElement => {
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const results = useMemo(() => searchSets(entries, deferredQuery), [entries, deferredQuery]);
@@ -43,14 +43,14 @@ export function SetList({ entries, onCreate }: SetListProps): ReactElement {
       data={results}
       renderItem={renderSetRow}
       initialNumToRender={5}
-      windowSize={3}
+      windowSize={2}
       keyboardDismissMode="on-drag"
       ListHeaderComponent={header}
       ListEmptyComponent={NoMatchingSets}
     />
   );
-}
+});
 
 function renderSetRow({ item }: ListRenderItemInfo<SetIndexEntry>): ReactElement {
-  return <SetRow entry={item} />;
+  return <SetRow {...item} />;
 }

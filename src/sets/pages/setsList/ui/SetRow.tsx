@@ -9,13 +9,13 @@ import { Text } from '@/components/common/Text';
 import { formatRelativeDate } from '@/domain/format/dates';
 import type { ProgramSet } from '@/domain/programSet';
 import { useProgramSet } from '@/hooks/useProgramSets';
-import type { SetIndexEntry } from '@/storage/ProgramSetRepository';
+import type { SetIndexEntry } from '@/storage/setIndex';
 import { SetActions } from '../../../components/SetActions';
 import { SlotMeter } from './SlotMeter';
 import { UnreadableSetCard } from './UnreadableSetCard';
 
 /** Shows the index entry at once, and the rest when its set has loaded. */
-export const SetRow = memo(({ entry }: { entry: SetIndexEntry }): ReactElement => {
+export const SetRow = memo((entry: SetIndexEntry): ReactElement => {
   const navigation = useNavigation();
   const { data: set, isError, refetch } = useProgramSet(entry.id);
   const [isMenuOpen, setIsMenuOpen] = useState(false);

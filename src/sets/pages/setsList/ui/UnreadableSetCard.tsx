@@ -4,7 +4,7 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
-import type { SetIndexEntry } from '@/storage/ProgramSetRepository';
+import type { SetIndexEntry } from '@/storage/setIndex';
 import { DeleteSetDialog } from '../../../components/DeleteSetDialog';
 
 export function UnreadableSetCard({

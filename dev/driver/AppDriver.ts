@@ -1,4 +1,4 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 type Name = string | RegExp;
 
@@ -10,9 +10,9 @@ export class AppDriver {
     this.page = page;
   }
 
-  async openApp(...scenarios: string[]) {
+  async openApp(...scenarios: string[]): Promise<void> {
     await this.page.goto(`/?scenario=${scenarios}`);
-    await this.expectText('Washwright');
+    await this.waitForText('Washwright');
   }
 
   /** The last match is the topmost one, because sheets and dialogs render after the page. */
@@ -24,54 +24,56 @@ export class AppDriver {
     return this.page.locator('#phone').getByText(text, { exact: true }).filter({ visible: true });
   }
 
-  async expectText(text: Name) {
-    await expect(this.getText(text).first()).toBeVisible();
+  async waitForText(text: Name): Promise<void> {
+    await this.getText(text).first().waitFor();
   }
 
   /** Presses each button in turn. */
-  async pressButton(...names: Name[]) {
+  async pressButton(...names: Name[]): Promise<void> {
     for (const name of names) {
       await this.getControl('button', name).click();
     }
   }
 
   /** Presses each row or tile in turn, by its title. */
-  async pressText(...texts: Name[]) {
+  async pressText(...texts: Name[]): Promise<void> {
     for (const text of texts) {
       await this.getText(text).last().click();
     }
   }
 
-  async typeText(label: string, text: string) {
+  async typeText(label: string, text: string): Promise<void> {
     await this.page.locator(`#phone :is(input, textarea)[aria-label="${label}"]`).last().fill(text);
   }
 
   /** Clicks a button or checkbox of the dev panel. */
-  async pressPanelControl(label: string) {
+  async pressPanelControl(label: string): Promise<void> {
     await this.page.getByRole('button', { name: 'Dev panel' }).click();
     await this.page.locator('#panel').getByText(label, { exact: true }).click();
     await this.page.getByRole('button', { name: 'Dev panel' }).click();
   }
 
-  async openFile(file: Parameters<Locator['setInputFiles']>[0]) {
+  async openFile(file: Parameters<Locator['setInputFiles']>[0]): Promise<void> {
     await this.page.getByLabel('Open a file with the app').setInputFiles(file);
   }
 
   /** Presses on `source` until its row lifts, and moves it to the height of `target`. */
-  async dragRow(source: Locator, target: Locator) {
+  async dragRow(source: Locator, target: Locator): Promise<void> {
     await source.hover();
-    const [from, to] = [(await source.boundingBox())!, (await target.boundingBox())!];
+    const [from, to] = await Promise.all(
+      [source, target].map(locator => locator.evaluate(element => element.getBoundingClientRect()))
+    );
     await this.page.mouse.down();
     await this.page.getByTestId('lifted-row').waitFor();
     await this.page.mouse.move(from.x + from.width / 2, to.y + to.height / 2, { steps: 30 });
   }
 
-  async dropRow() {
+  async dropRow(): Promise<void> {
     await this.page.mouse.up();
     await this.page.getByTestId('lifted-row').waitFor({ state: 'detached' });
   }
 
-  async createSet(name: string, modelCode?: string) {
+  async createSet(name: string, modelCode?: string): Promise<void> {
     await this.pressButton('Create');
     await this.typeText('Set name', name);
     await this.pressButton('Create set');
@@ -81,20 +83,20 @@ export class AppDriver {
     }
   }
 
-  async chooseModel(modelCode: string) {
+  async chooseModel(modelCode: string): Promise<void> {
     await this.getControl('radio', modelCode.slice(0, 2)).click();
     await this.getControl('radio', new RegExp(`^${modelCode} `)).click();
     await this.pressButton(`Use ${modelCode}`);
   }
 
-  async connectToMachine(name: string) {
+  async connectToMachine(name: string): Promise<void> {
     await this.pressButton('Connect');
     await this.pressButton(new RegExp(`^${name} `));
-    await this.expectText('Connected');
+    await this.waitForText('Connected');
   }
 
   /** From the Sets list to the first page before the write. */
-  async startTransfer(setName: Name, machineName: string) {
+  async startTransfer(setName: Name, machineName: string): Promise<void> {
     await this.pressText(setName);
     await this.pressButton('Transfer to machine', new RegExp(`^${machineName} `));
   }
