@@ -1,0 +1,221 @@
+import { act, screen } from '@testing-library/react-native';
+import { createStalePairingError } from '../../dev/fakes/FakeBleError';
+import { ControllerSimulator } from '../../dev/simulator/ControllerSimulator';
+import {
+  advanceTime,
+  getButton,
+  launchApp,
+  pressControl,
+  renderApp,
+  typeText,
+  waitForText,
+} from '../support/renderApp';
+import { createPhone } from '../support/testPhone';
+
+async function connectToMachine(options?) {
+  const phone = await renderApp(options);
+  await pressControl('Connect', 'Washer 1');
+  await waitForText(/^Connected$|choose model$/);
+  return phone;
+}
+
+describe('Connect', () => {
+  test('does not touch Bluetooth before it is opened', async () => {
+    const phone = await createPhone();
+    const requestPermission = jest.spyOn(phone.services.bluetooth, 'requestPermission');
+    const subscribeToAdapterState = jest.spyOn(phone.services.bluetooth, 'subscribeToAdapterState');
+
+    await launchApp(phone);
+
+    expect(requestPermission).not.toHaveBeenCalled();
+    expect(subscribeToAdapterState).not.toHaveBeenCalled();
+  });
+
+  test('waits through the adapter state "unknown" without an error', async () => {
+    const { services } = await renderApp();
+    services.bluetooth.setAdapterState('unknown');
+
+    await pressControl('Connect');
+    expect(screen.getByText('Searching for adapters…')).toBeVisible();
+
+    act(() => services.bluetooth.setAdapterState('poweredOn'));
+    expect(await waitForText('Washer 1')).toBeVisible();
+  });
+
+  test('scans once Bluetooth has been turned on', async () => {
+    const { services } = await renderApp();
+    services.bluetooth.setAdapterState('poweredOff');
+
+    await pressControl('Connect', 'Turn on Bluetooth');
+
+    expect(await waitForText('Washer 1')).toBeVisible();
+  });
+
+  test('requests the permission again after a denial', async () => {
+    const { services } = await renderApp();
+    jest.spyOn(services.bluetooth, 'requestPermission').mockResolvedValueOnce(false);
+
+    await pressControl('Connect', 'Close', 'Connect');
+
+    expect(await waitForText('Washer 1')).toBeVisible();
+  });
+
+  test('keeps the order of its rows when signals change', async () => {
+    const { manager } = await renderApp({
+      controllers: [new ControllerSimulator(), new ControllerSimulator()],
+    });
+    await pressControl('Connect');
+    await waitForText('2 found');
+
+    manager.peripherals[0].rssi = -95;
+    await advanceTime(1000);
+
+    expect(screen.getAllByLabelText(/^Signal/).map(bars => bars.props['aria-label'])).toEqual([
+      'Signal 1 of 4',
+      'Signal 3 of 4',
+    ]);
+  });
+
+  test('stops scanning when an adapter is chosen', async () => {
+    const { manager } = await connectToMachine();
+
+    expect(manager.isScanning()).toBe(false);
+  });
+
+  test('cancels a pending connection when it is closed', async () => {
+    const { peripheral } = await renderApp();
+
+    await pressControl('Connect', 'Washer 1', 'Close');
+    await advanceTime(1000);
+
+    expect(peripheral.isConnected()).toBe(false);
+  });
+
+  test('tells the user to forget an adapter with a stale pairing', async () => {
+    const { peripheral } = await renderApp();
+    peripheral.getConnectError = createStalePairingError;
+
+    await pressControl('Connect', 'Washer 1');
+
+    expect(
+      await waitForText(/^Forget this adapter in the phone’s Bluetooth settings/)
+    ).toBeVisible();
+  });
+});
+
+describe('the model of a controller', () => {
+  test('is stored on a replacement controller', async () => {
+    const { controller } = await connectToMachine({
+      controllers: [new ControllerSimulator({ modelId: 0 })],
+    });
+
+    await pressControl('HE-110', 'Use HE-110');
+    await waitForText('HE-110 · Battery-free');
+
+    expect(controller.state.modelId).toBe(105);
+  });
+
+  test('stays unconfirmed if the ID does not read back', async () => {
+    await connectToMachine({
+      controllers: [new ControllerSimulator({ isDiscardingWrites: true })],
+    });
+
+    await pressControl('HE-110', 'Use HE-110');
+
+    expect(await waitForText(/^The model is not confirmed/)).toBeOnTheScreen();
+  });
+
+  test('is preselected from the device’s last visit', async () => {
+    const { controller } = await connectToMachine();
+    await pressControl('Disconnect');
+    controller.state.modelId = 0;
+
+    await pressControl('Connect', 'Washer 1');
+
+    expect(await waitForText('Use SP-60')).toBeVisible();
+  });
+
+  test('never overwrites an ID that the model table lacks', async () => {
+    const { controller } = await connectToMachine({
+      controllers: [new ControllerSimulator({ modelId: 999 })],
+    });
+
+    await pressControl('HE-110', 'Use HE-110');
+    await waitForText('HE-110 · Battery-free');
+
+    expect(controller.state.modelId).toBe(999);
+  });
+
+  test('is corrected only after a warning', async () => {
+    const { controller } = await connectToMachine();
+
+    await pressControl('Change model', 'SP-75', 'Use SP-75');
+    expect(screen.getByText(/would then run at other speeds/)).toBeVisible();
+
+    await pressControl('Change model');
+    await waitForText('SP-75 · Battery-free');
+    expect(controller.state.modelId).toBe(403);
+  });
+});
+
+test('a lost link shows Reconnect at once', async () => {
+  const { controller } = await connectToMachine();
+
+  controller.dropConnection();
+  await advanceTime(50);
+
+  expect(getButton('Reconnect')).toBeEnabled();
+});
+
+describe('Maintenance', () => {
+  test('names a value that reads back differently', async () => {
+    const { controller } = await connectToMachine();
+    controller.state.isDiscardingWrites = true;
+
+    await pressControl('Maintenance', 'Increase hysteresis', 'Save to machine');
+
+    expect(await waitForText(/Hysteresis is 3 °C, not 4 °C/)).toBeVisible();
+  });
+
+  test('keeps a parameter that was changed on the machine meanwhile', async () => {
+    const { controller } = await connectToMachine();
+    await pressControl('Maintenance', 'Proportional');
+    controller.state.params = { ...controller.state.params, language: 'DE' };
+
+    await pressControl('Save to machine');
+    await waitForText('Saved and read back.');
+
+    expect(controller.state.params).toMatchObject({ tempRegMode: 'proportional', language: 'DE' });
+  });
+});
+
+describe('the Machines tab', () => {
+  test('shows the change of a counter since the visit before', async () => {
+    const { controller } = await connectToMachine();
+    await pressControl('Disconnect');
+    jest.setSystemTime(new Date(2027, 1, 9));
+    controller.state.counters = { programsRun: 150, workingHours: 0, sinceService: 0 };
+
+    await pressControl('Connect', 'Washer 1', 'Disconnect', 'Machines', 'Washer 1');
+
+    expect(screen.getByText('+150 since 9 Jan')).toBeVisible();
+  });
+
+  test('gives a machine a label that Connect then shows', async () => {
+    await connectToMachine();
+    await pressControl('Disconnect', 'Machines', 'Washer 1', 'Machine actions', 'Rename');
+
+    await typeText('Machine name', 'By the door');
+    await pressControl('Save', 'Back', 'Connect');
+
+    expect(await waitForText('By the door')).toBeVisible();
+  });
+
+  test('forgets a machine', async () => {
+    await connectToMachine();
+
+    await pressControl('Disconnect', 'Machines', 'Washer 1', 'Machine actions', 'Forget', 'Forget');
+
+    expect(screen.getByText('No machines yet')).toBeVisible();
+  });
+});
