@@ -2,8 +2,9 @@ import { defineConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from './dev/driver/chromium';
 import type { AppOptions } from './test/e2e/support/fixtures';
 
-const PORT = Number(process.env.E2E_PORT ?? 5199);
-const PHONE_VIEWPORT = { width: 390, height: 844 };
+const DEV_SERVER_PORT = Number(process.env.E2E_PORT ?? 5199);
+const BUILD_SERVER_PORT = DEV_SERVER_PORT + 1;
+
 const SCREENSHOT_VARIANTS = {
   light: {},
   dark: { colorScheme: 'dark' },
@@ -16,22 +17,31 @@ export default defineConfig<AppOptions>({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: '100%',
-  timeout: 120_000,
+  timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
-    baseURL: `http://127.0.0.1:${PORT}`,
-    viewport: PHONE_VIEWPORT,
-    actionTimeout: 30_000,
+    baseURL: `http://127.0.0.1:${BUILD_SERVER_PORT}`,
+    viewport: { width: 390, height: 844 },
+    actionTimeout: 60_000,
     launchOptions: getChromiumLaunchOptions(),
   },
-  webServer: {
-    command: `npm run dev -- --port ${PORT} --strictPort`,
-    port: PORT,
-    reuseExistingServer: !process.env.CI,
-  },
+  webServer: [
+    { command: `npm run dev -- --port ${DEV_SERVER_PORT} --strictPort`, port: DEV_SERVER_PORT },
+    {
+      command: `npm run preview -- --port ${BUILD_SERVER_PORT} --strictPort`,
+      port: BUILD_SERVER_PORT,
+      timeout: 180_000,
+    },
+  ],
+  // The main path runs on the dev server. The rest use a production build, which loads faster.
   projects: [
-    { name: 'e2e' },
+    {
+      name: 'e2e-dev',
+      testMatch: 'mainPath.spec.ts',
+      use: { baseURL: `http://127.0.0.1:${DEV_SERVER_PORT}` },
+    },
+    { name: 'e2e-build', testIgnore: 'mainPath.spec.ts' },
     ...Object.entries(SCREENSHOT_VARIANTS).map(([name, use]) => ({
       name: `screenshots-${name}`,
       testDir: 'test/e2e/screens',

@@ -21,6 +21,7 @@ function createBundle(platform: string, bundlePath: string, sourceMapPath: strin
       '--entry-file=index.js',
       `--platform=${platform}`,
       '--dev=false',
+      '--reset-cache',
       // Gradle and Xcode also pass unminified code to hermesc.
       '--minify=false',
       `--bundle-output=${bundlePath}`,

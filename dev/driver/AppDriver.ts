@@ -2,6 +2,9 @@ import type { Locator, Page } from '@playwright/test';
 
 type Name = string | RegExp;
 
+/** The distance that the pointer travels before the pan gesture starts to move the row. */
+const PAN_SLOP = 15;
+
 /** Operates the preview through its accessible roles and names, as a user does. */
 export class AppDriver {
   readonly page: Page;
@@ -59,13 +62,19 @@ export class AppDriver {
 
   /** Presses on `source` until its row lifts, and moves it to the height of `target`. */
   async dragRow(source: Locator, target: Locator): Promise<void> {
+    // A row that is lifted near an edge scrolls the list.
+    await source.evaluate(element => element.scrollIntoView({ block: 'center' }));
     await source.hover();
     const [from, to] = await Promise.all(
       [source, target].map(locator => locator.evaluate(element => element.getBoundingClientRect()))
     );
     await this.page.mouse.down();
     await this.page.getByTestId('lifted-row').waitFor();
-    await this.page.mouse.move(from.x + from.width / 2, to.y + to.height / 2, { steps: 30 });
+    await this.page.mouse.move(
+      from.x + from.width / 2,
+      to.y + to.height / 2 + Math.sign(to.y - from.y) * PAN_SLOP,
+      { steps: 30 }
+    );
   }
 
   async dropRow(): Promise<void> {

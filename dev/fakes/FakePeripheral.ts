@@ -11,9 +11,9 @@ import type { LinkProfile } from './linkProfiles';
 
 export const DEFAULT_CONNECT_DELAY_MS = 300;
 
-export type DisconnectSignal = 'writeRejection' | 'monitorError' | 'disconnectEvent';
+type DisconnectSignal = 'writeRejection' | 'monitorError' | 'disconnectEvent';
 
-export type PeripheralDefinition = {
+type PeripheralDefinition = {
   id: string;
   name: string;
   rssi: number;

@@ -27,7 +27,7 @@ type Fault = {
 };
 
 /** The simulator's end of a connection. */
-export type SimulatorPort = {
+type SimulatorPort = {
   sendFrame(bytes: Uint8Array): void;
   getUnsentFrameCount(): number;
   flushFrames(): void;

@@ -10,6 +10,7 @@ import { applyNamedEvent } from '../scenarios/events';
 import { createSimulation } from '../simulation';
 import { BrowserFileService } from './BrowserFileService';
 import { DevPanel } from './DevPanel';
+import { emulateNativeMeasurement } from './emulateNativeMeasurement';
 import { loadControllers } from './persistControllers';
 
 const browserStorage = createAsyncStorage('washwright');
@@ -40,6 +41,7 @@ for (const name of scenarioNames.filter(scenarioName => !isCondition(scenarioNam
   await applyNamedEvent(name, eventContext);
 }
 
+emulateNativeMeasurement();
 createRoot(document.getElementById('phone') as HTMLElement).render(<App services={services} />);
 createRoot(document.getElementById('panel') as HTMLElement).render(
   <DevPanel

@@ -24,7 +24,7 @@ export type Dosing = z.infer<typeof dosingSchema>;
 export type Dose = { channel: number; durationSec: number };
 
 /** startSec is measured from the start of the bath. */
-export type DoseInterval = Dose & { startSec: number };
+type DoseInterval = Dose & { startSec: number };
 
 export const NO_DOSING: Dosing = { mode: 'parallel', parallelSec: 0, steps: [] };
 

@@ -1,7 +1,7 @@
 import type { Bath } from './bath';
 import { getDoseIntervals, listDosedChannels, type Dose } from './dosing';
 
-export type ProgramTotals = {
+type ProgramTotals = {
   /** Excludes filling, heating and spinning. */
   bathTimeMin: number;
   spinTimeMin: number;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { transferLogSchema, type TransferLog } from '@/domain/transferLog';
 import { StoredValue, type StorageContext } from './StoredValue';
 
-export const MAX_LOG_COUNT = 500;
+const MAX_LOG_COUNT = 500;
 
 /** The latest MAX_LOG_COUNT transfers, latest first. */
 export class TransferLogRepository extends StoredValue<TransferLog[]> {

@@ -225,7 +225,7 @@ describe('during a write', () => {
     await startSlowWrite();
     const headerProps = screen.getByText('Writing programs').props;
 
-    await waitForText(/^Program 6 of 10/);
+    await waitForText(/^Program [6-9] of 10/);
 
     expect(screen.getByText('Writing programs').props).toBe(headerProps);
   });

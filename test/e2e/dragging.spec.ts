@@ -1,30 +1,6 @@
 import { expect } from '@playwright/test';
 import { test } from './support/fixtures';
 
-test('a program built in the wizard is written and verified', async ({ app }) => {
-  await app.openApp();
-  await app.createSet('Harbor View Hotel', 'SP-60');
-  await app.pressButton('New program', 'Next', 'Next', 'Next', 'Next');
-  await app.pressText('Series', 'Channel 1', 'Channel 2', 'Channel 3');
-
-  await app.dragRow(
-    app.getControl('button', 'Reorder Channel 3'),
-    app.getControl('button', 'Reorder Channel 1')
-  );
-  await app.dropRow();
-  await app.pressButton('Next', 'Next');
-  await expect(app.getText('Series · 3, 1, 2')).toBeVisible();
-
-  await app.pressButton(
-    'Finish',
-    'Transfer to machine',
-    /^Washer 1 /,
-    'Back up',
-    'Write 1 program'
-  );
-  await expect(app.getText('Written and verified')).toBeVisible();
-});
-
 test('a slot dragged after a long press keeps its position after a reload', async ({ app }) => {
   await app.openApp('sample-sets');
   await app.pressText('Harbor View Hotel');
@@ -60,4 +36,16 @@ test('two drags in a row each reorder the baths', async ({ app }) => {
     'Soften',
     'Wash',
   ]);
+});
+
+test('a slot in a scrolled list drops where it is released', async ({ app, page }) => {
+  await app.openApp('sample-sets');
+  await app.pressText('Harbor View Hotel');
+  await app.getText('White sheets').hover();
+  await page.mouse.wheel(0, 400);
+
+  await app.dragRow(app.getText('Delicates'), app.getText('Incontinence pads'));
+  await app.dropRow();
+
+  await expect(app.getControl('button', /^7 Delicates/)).toBeVisible();
 });

@@ -115,17 +115,19 @@ test('a monthly visit: the service report is shared as a PDF', async ({ app }) =
   ]);
 });
 
-test('the PDF library is loaded only when program sheets are requested', async ({ app, page }) => {
-  const libraryUrls: string[] = [];
+test('pdf-lib is loaded only when program sheets are requested', async ({ app, page }) => {
+  const responseBodies: Promise<string>[] = [];
   page.on(
-    'request',
-    request => request.url().includes('pdf-lib') && libraryUrls.push(request.url())
+    'response',
+    response => response.url().endsWith('.js') && responseBodies.push(response.text())
   );
+  const isLibraryLoaded = async () =>
+    (await Promise.all(responseBodies)).some(body => body.includes('pdf-lib'));
   await app.openApp('sample-sets');
   await app.pressButton('Actions for Harbor View Hotel');
-  expect(libraryUrls).toEqual([]);
+  expect(await isLibraryLoaded()).toBe(false);
 
   await downloadFile(app, 'Program sheets (PDF)');
 
-  expect(libraryUrls).not.toEqual([]);
+  expect(await isLibraryLoaded()).toBe(true);
 });

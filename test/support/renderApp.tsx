@@ -10,6 +10,7 @@ import { createPhone, type PhoneOptions, type TestPhone } from './testPhone';
 import { installVirtualClock } from './virtualClock';
 
 const STEP_MS = 50;
+const POLL_INTERVAL_MS = 200;
 const WAIT_TIMEOUT_MS = 60_000;
 
 const backHandlers = new Set<() => unknown>();
@@ -56,11 +57,11 @@ export async function advanceTime(durationMs: number) {
 }
 
 export async function waitUntil(isDone: () => boolean, description = 'condition') {
-  for (let elapsedMs = 0; !isDone(); elapsedMs += STEP_MS) {
+  for (let elapsedMs = 0; !isDone(); elapsedMs += POLL_INTERVAL_MS) {
     if (elapsedMs > WAIT_TIMEOUT_MS) {
       throw new Error(`Waiting for ${description} timed out after timeoutMs=${WAIT_TIMEOUT_MS}`);
     }
-    await advanceTime(STEP_MS);
+    await advanceTime(POLL_INTERVAL_MS);
   }
 }
 
@@ -71,7 +72,7 @@ export async function waitForText(text: string | RegExp) {
 }
 
 /** Finds a control by its accessibility label, or else by its text. */
-export async function waitForControl(name: string | RegExp) {
+async function waitForControl(name: string | RegExp) {
   const findControl = () =>
     screen.queryAllByLabelText(name).find(element => element.props.accessible) ??
     screen.queryAllByText(name).find(isPressable);

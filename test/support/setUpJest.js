@@ -2,3 +2,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default
 );
+
+// React captures a stack trace for every element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;

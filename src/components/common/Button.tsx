@@ -12,7 +12,7 @@ const VARIANTS = {
   danger: { mode: 'contained', background: 'dangerFill', foreground: 'onFill' },
 } as const;
 
-export type ButtonProps = {
+type ButtonProps = {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;

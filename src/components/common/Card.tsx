@@ -40,6 +40,6 @@ export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): Re
   );
 }
 
-export function Divider(): ReactElement {
+function Divider(): ReactElement {
   return <View className="mx-4 h-px bg-border" />;
 }

@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { TEXT_STYLES, type ColorName, type TextVariant } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 
-export const MAX_FONT_SCALE = 2;
+const MAX_FONT_SCALE = 2;
 /** For text in a control or bar of fixed size. */
 export const COMPACT_FONT_SCALE = 1.3;
 

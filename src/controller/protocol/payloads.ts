@@ -15,7 +15,7 @@ import { MIN_PACKET_LENGTH } from './constants';
 /** The magic "WWLC" and protocol version 1. The controller's response starts with the same bytes. */
 export const HANDSHAKE_PAYLOAD = Uint8Array.of(0x57, 0x57, 0x4c, 0x43, 1);
 
-export type Handshake = ControllerInfo & { maxPacketLength: number; maxRequestsInFlight: number };
+type Handshake = ControllerInfo & { maxPacketLength: number; maxRequestsInFlight: number };
 
 export function decodeHandshake(reader: ByteReader): Handshake {
   const magicAndVersion = reader.readBytes(HANDSHAKE_PAYLOAD.length);

@@ -26,7 +26,7 @@ import {
 export type FormatContext = { unitSystem: UnitSystem; channelAssignments: ChannelAssignment[] };
 
 /** Formatted values by field label, in the order of the phases. */
-export type BathFields = Map<string, string>;
+type BathFields = Map<string, string>;
 
 /** "5 baths · 27 min" */
 export function summarizeBaths(baths: Pick<Bath, 'durationMin'>[]): string {

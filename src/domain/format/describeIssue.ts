@@ -50,7 +50,7 @@ export function describeInvalidReason(
 }
 
 /** Two sentences: what is wrong, and what to do. */
-export type IssueDescription = [problem: string, advice: string];
+type IssueDescription = [problem: string, advice: string];
 
 export function describeIssue(
   code: IssueCode,

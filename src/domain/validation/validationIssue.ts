@@ -39,7 +39,7 @@ export type ValidationContext = {
 };
 
 /** A code and whether its condition holds. */
-export type CheckResult = [code: IssueCode, hasIssue: boolean];
+type CheckResult = [code: IssueCode, hasIssue: boolean];
 
 export function collectIssues(bathIndex: number, results: CheckResult[]): ValidationIssue[] {
   return results

@@ -9,7 +9,7 @@ const NONE_FOUND_DELAY_MS = 8000;
 /** The lowest RSSI, in dBm, for the second, third and fourth bar. */
 const SIGNAL_THRESHOLDS = [-82, -72, -60];
 
-export type ScannedAdapter = Adapter & { signalBarCount: number };
+type ScannedAdapter = Adapter & { signalBarCount: number };
 
 type AdapterScan = {
   /** In order of discovery, so that rows never move under a finger. */

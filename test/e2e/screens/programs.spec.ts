@@ -24,7 +24,8 @@ test('the wizard’s pages', async ({ app, checkScreen }) => {
   await checkScreen('wizard-07-dosing-parallel', 'Dosing time');
   await app.pressText('Series');
   await app.typeText('Detergent dosing time', '40');
-  await app.dragRow(app.getControl('button', 'Reorder Detergent'), app.getText('Detergent'));
+  const handle = app.getControl('button', 'Reorder Detergent');
+  await app.dragRow(handle, handle);
   await checkScreen('wizard-08-dosing-series', 'One after another');
   await app.dropRow();
   await app.pressText('Sour');

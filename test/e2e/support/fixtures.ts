@@ -33,8 +33,9 @@ export const test = baseTest.extend<Fixtures & AppOptions>({
     await emulateSafeArea(page);
     await runTest(async (name, expectedText) => {
       await app.waitForText(expectedText);
+      // A toast fades in even with reduced motion.
+      await page.waitForFunction(() => !document.querySelector('#phone [style*="opacity: 0"]'));
       if (screenshotDirectory) {
-        await page.waitForFunction(() => !document.querySelector('#phone [style*="opacity: 0."]'));
         await page.screenshot({
           path: `${screenshotDirectory}/${name}.png`,
           style: '#panel { display: none }',

@@ -24,7 +24,7 @@ export type TimelineColumn = {
   badges: { channel: number | null; label: string; x: number; y: number }[];
 };
 
-export type TimelineLayout = { columns: TimelineColumn[]; baselineY: number };
+type TimelineLayout = { columns: TimelineColumn[]; baselineY: number };
 
 /** Each column gets the minimum width, plus a share of the rest in proportion to its bath time. */
 export function layOutTimeline(baths: Bath[], chartWidth: number): TimelineLayout {

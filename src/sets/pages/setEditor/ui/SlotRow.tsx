@@ -51,7 +51,7 @@ export function SlotRow({ row, setId, context, onOpenMenu }: SlotRowProps): Reac
           onPress={() =>
             navigation.navigate('Wizard', { draft: createNewProgramDraft(setId, slot) })
           }
-          pressableProps={{ 'aria-label': `New program in slot ${slot}` }}
+          pressableProps={{ 'aria-label': `Slot ${slot}, New program` }}
         />
       )}
     </CardSegment>
