@@ -16,6 +16,9 @@ import { useKeyedRows, type KeyedRow } from './useKeyedRows';
 
 // The library reports a move only when this spring ends; its default takes 600 ms.
 const DROP_SPRING = { stiffness: 500, damping: 20, mass: 0.2, energyThreshold: 1e-4 };
+// The library scrolls by one step when a row is lifted in a scrolled list, because it reads a stale
+// offset for one frame. A step of less than half a row cannot change the row's index.
+const AUTOSCROLL_STEP = 24;
 // Leaves the screen's left edge to the iOS back swipe.
 const BACK_SWIPE_EDGE = { left: -16 };
 
@@ -101,6 +104,7 @@ export function ReorderableList<Item>({
         moveRow(from, to);
       }}
       animationConfig={DROP_SPRING}
+      autoscrollSpeed={AUTOSCROLL_STEP}
       dragHitSlop={BACK_SWIPE_EDGE}
       containerStyle={styles.container}
       ListHeaderComponent={<View className="gap-3 pb-3">{header}</View>}
