@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
+import { useIsLargeText } from '@/hooks/useScreenMetrics';
 import { RADII, SIZES, TEXT_STYLES } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 import { Icon, type IconName } from './Icon';
@@ -35,6 +36,7 @@ export function Button({
   flexGrow,
 }: ButtonProps): ReactElement {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const { mode, background, foreground } = VARIANTS[variant];
 
   function renderIcon(): ReactElement | undefined {
@@ -45,7 +47,7 @@ export function Button({
     <PaperButton
       compact
       mode={mode}
-      icon={icon && renderIcon}
+      icon={icon && !isLargeText ? renderIcon : undefined}
       buttonColor={colors[background]}
       textColor={colors[foreground]}
       disabled={isDisabled}
@@ -64,7 +66,7 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: RADII.control, justifyContent: 'center' },
+  button: { borderRadius: RADII.control, justifyContent: 'center', maxWidth: '100%' },
   regular: { minHeight: SIZES.button, paddingHorizontal: 8 },
   small: { minHeight: SIZES.touchTarget, paddingHorizontal: 6 },
 });

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
+import { useIsNarrowScreen } from '@/hooks/useScreenMetrics';
 import { Text } from './Text';
-
-const NARROW_SCREEN_WIDTH = 380;
 
 type ChoiceChipsProps<Value extends string> = {
   label: string;
@@ -22,8 +21,7 @@ export function ChoiceChips<Value extends string>({
   onChange,
 }: ChoiceChipsProps<Value>): ReactElement {
   // Seven touch targets fit on one line of a regular screen, and wrap as four and three otherwise.
-  const minWidthClass =
-    useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 'min-w-[25%]' : 'min-w-touch';
+  const minWidthClass = useIsNarrowScreen() ? 'min-w-[25%]' : 'min-w-touch';
   return (
     <View role="radiogroup" aria-label={label} className="-m-0.5 flex-row flex-wrap">
       {values.map(value => {

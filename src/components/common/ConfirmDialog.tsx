@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { RADII } from '@/theme/tokens';
 import { Button } from './Button';
@@ -28,11 +28,12 @@ export function ConfirmDialog({
   onConfirm,
   onCancel,
 }: ConfirmDialogProps): ReactElement {
+  const { height } = useWindowDimensions();
   return (
     <ModalPortal>
       <Dialog visible onDismiss={onCancel} style={styles.dialog}>
         <View role="alertdialog" aria-modal aria-label={title} className="gap-5 px-6 pb-6">
-          <ScrollView className="max-h-64" contentContainerClassName="gap-2">
+          <ScrollView style={{ maxHeight: height / 2 }} contentContainerClassName="gap-2">
             <IconTile icon={icon} tone="danger" />
             <Text role="heading" variant="header" className="mt-2">
               {title}

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
+import { useIsLargeText } from '@/hooks/useScreenMetrics';
 import type { ColorName } from '@/theme/tokens';
 import { Text } from './Text';
 
@@ -31,9 +32,12 @@ export function ListRow({
   onPress,
   pressableProps,
 }: ListRowProps): ReactElement {
-  const className = `min-h-[60px] flex-row items-center gap-3 py-2.5 pl-4 ${
-    accessory ? 'flex-1' : 'pr-4'
-  }`;
+  const isLargeText = useIsLargeText();
+  const className = [
+    'min-h-[60px] flex-row items-center gap-x-3 py-2.5 pl-4',
+    accessory ? 'flex-1' : 'pr-4',
+    isLargeText ? 'flex-wrap content-center justify-end gap-y-1' : '',
+  ].join(' ');
   const titleText = (
     <Text variant="title" color={titleColor} className="shrink">
       {title}
@@ -46,7 +50,7 @@ export function ListRow({
       ) : (
         leading
       )}
-      <View className="flex-1">
+      <View className={isLargeText ? 'grow basis-3/5' : 'flex-1'}>
         {titleDetail ? (
           <View className="flex-row items-center justify-between gap-2">
             {titleText}

@@ -17,19 +17,21 @@ export type NoticeProps = {
   /** A first sentence, in bold. */
   title?: string;
   message: string;
+  /** Limits the font scale, for a notice that cannot scroll. */
+  isCompact?: boolean;
   onPress?: () => void;
 };
 
-export function Notice({ tone, title, message, onPress }: NoticeProps): ReactElement {
+export function Notice({ tone, title, message, isCompact, onPress }: NoticeProps): ReactElement {
   const colors = useColors();
   const content = (
     <View
       className="min-h-touch flex-row gap-2.5 rounded-control p-3.5"
       style={{ backgroundColor: colors[TONES[tone].background] }}>
       <Icon name={ICONS[tone]} size={20} color={tone} />
-      <Text variant="notice" color={tone} className="flex-1">
+      <Text isCompact={isCompact} variant="notice" color={tone} className="flex-1">
         {title ? (
-          <Text variant="label" color={tone}>
+          <Text isCompact={isCompact} variant="label" color={tone}>
             {`${title} `}
           </Text>
         ) : null}

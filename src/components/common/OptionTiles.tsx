@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useIsShortScreen } from '@/hooks/useIsShortScreen';
+import { useIsShortScreen } from '@/hooks/useScreenMetrics';
 import { ChoiceMark } from './ChoiceRow';
 import { Icon, type IconName } from './Icon';
 import { SelectableTile } from './SelectableTile';
@@ -59,7 +59,7 @@ export function OptionTiles<Value extends string>({
             <Text isCompact variant="title">
               {option.label}
             </Text>
-            <Text variant="caption" className="text-center">
+            <Text isCompact variant="caption" className="text-center">
               {option.description}
             </Text>
             {isSelected && (

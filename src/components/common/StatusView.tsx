@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import { useIllustrationSize, useIsShortScreen } from '@/hooks/useIsShortScreen';
+import { useIllustrationSize, useIsShortScreen } from '@/hooks/useScreenMetrics';
 import { TONES, type Tone } from '@/theme/tones';
 import { useColors } from '@/theme/useColors';
 import { Card } from './Card';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsShortScreen } from '@/hooks/useIsShortScreen';
+import { useIsShortScreen } from '@/hooks/useScreenMetrics';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
 

@@ -95,7 +95,7 @@ export function ReorderableList<Item>({
       initialNumToRender={initialRowCount}
       maxToRenderPerBatch={4}
       // The lifted row must stay mounted however far the list scrolls.
-      windowSize={isDragging ? 21 : 2}
+      windowSize={isDragging ? 21 : 3}
       onDragBegin={() => setIsDragging(true)}
       keyExtractor={row => row.key}
       renderItem={renderItem}

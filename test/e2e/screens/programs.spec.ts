@@ -54,8 +54,8 @@ test('the Program editor', async ({ app, checkScreen }) => {
   await checkScreen('program-01-editor', 'Peak, for 8 min');
   await app.pressButton('Actions for bath 2');
   await checkScreen('program-02-bath-actions', 'Move up');
-  await app.pressButton('Close', 'Back');
-  await app.pressText('Rinse and spin');
+  await app.pressButton('Close', 'Back', 'Back');
+  await app.pressText('Station 12 Fire Hall', 'Rinse and spin');
   await checkScreen('program-03-one-bath', 'Cold rinse');
   await app.pressButton('Back', 'Back');
   await app.pressText('Oakfield Care Home', 'Kitchen rags');

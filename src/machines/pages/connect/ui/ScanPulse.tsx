@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Icon } from '@/components/common/Icon';
-import { useIllustrationSize } from '@/hooks/useIsShortScreen';
+import { useIllustrationSize } from '@/hooks/useScreenMetrics';
 
 const PULSE_DURATION_MS = 1800;
 

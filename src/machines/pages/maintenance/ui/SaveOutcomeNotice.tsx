@@ -18,7 +18,7 @@ type SaveOutcomeNoticeProps = {
 export function SaveOutcomeNotice(props: SaveOutcomeNoticeProps): ReactElement {
   const notice = describeOutcome(props, useSettings().unitSystem);
   useAnnouncement(`${notice.title} ${notice.message}`);
-  return <Notice {...notice} />;
+  return <Notice isCompact {...notice} />;
 }
 
 function describeOutcome(

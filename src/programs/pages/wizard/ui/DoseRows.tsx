@@ -13,6 +13,7 @@ import { joinDetails } from '@/domain/format/quantities';
 import { RANGES } from '@/domain/limits';
 import { COMMON_UNITS } from '@/domain/units';
 import { useNumberInput } from '@/hooks/useNumberInput';
+import { useIsLargeText } from '@/hooks/useScreenMetrics';
 import { useSettings } from '@/hooks/useSettings';
 
 const ORDINALS = ['1st', '2nd', '3rd', '4th', '5th', '6th', '7th', '8th'];
@@ -56,6 +57,7 @@ export function SeriesDoseRow({
   onChange,
 }: DoseRowProps & { row: ReorderableRow<DoseStep> }): ReactElement {
   const { unitSystem } = useSettings();
+  const isLargeText = useIsLargeText();
   const step = row.item;
   const name = getChannelName(channelAssignments, step.channel);
   const input = useNumberInput({
@@ -69,7 +71,7 @@ export function SeriesDoseRow({
   return (
     <View className="items-end gap-1 py-2 pr-4">
       <View className="flex-row flex-wrap items-center justify-end gap-x-2 self-stretch">
-        <View className="grow basis-40 flex-row items-center">
+        <View className={`grow flex-row items-center ${isLargeText ? 'basis-full' : 'basis-40'}`}>
           <DragHandle label={`Reorder ${name}`} {...row} />
           <ChannelBadge channel={step.channel} />
           <View className="ml-2.5 flex-1">

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, ClipPath, Defs, G, Path } from 'react-native-svg';
-import { useIllustrationSize } from '@/hooks/useIsShortScreen';
+import { useIllustrationSize } from '@/hooks/useScreenMetrics';
 import { FILL_TYPE_COLORS } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 

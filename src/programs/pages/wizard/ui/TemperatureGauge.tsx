@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { Icon } from '@/components/common/Icon';
 import { RANGES } from '@/domain/limits';
-import { useIllustrationSize } from '@/hooks/useIsShortScreen';
+import { useIllustrationSize } from '@/hooks/useScreenMetrics';
 import { FILL_TYPE_COLORS, TEMPERATURE_COLOR } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 

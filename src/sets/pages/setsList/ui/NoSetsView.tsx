@@ -4,7 +4,7 @@ import { Button } from '@/components/common/Button';
 import { StatusLayout } from '@/components/common/StatusView';
 import { Text } from '@/components/common/Text';
 import { PageContent } from '@/components/layout/Page';
-import { useIllustrationSize } from '@/hooks/useIsShortScreen';
+import { useIllustrationSize } from '@/hooks/useScreenMetrics';
 import { BRAND_MARK } from '@/theme/brandMark';
 import { useColors } from '@/theme/useColors';
 

@@ -9,6 +9,7 @@ import { Text } from '@/components/common/Text';
 import { formatRelativeDate } from '@/domain/format/dates';
 import type { ProgramSet } from '@/domain/programSet';
 import { useProgramSet } from '@/hooks/useProgramSets';
+import { useIsLargeText } from '@/hooks/useScreenMetrics';
 import type { SetIndexEntry } from '@/storage/setIndex';
 import { SetActions } from '../../../components/SetActions';
 import { SlotMeter } from './SlotMeter';
@@ -17,6 +18,7 @@ import { UnreadableSetCard } from './UnreadableSetCard';
 /** Shows the index entry at once, and the rest when its set has loaded. */
 export const SetRow = memo((entry: SetIndexEntry): ReactElement => {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { data: set, isError, refetch } = useProgramSet(entry.id);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
@@ -29,9 +31,9 @@ export const SetRow = memo((entry: SetIndexEntry): ReactElement => {
         role="button"
         onPress={() => navigation.navigate('SetEditor', { setId: entry.id })}
         className="gap-2.5 px-4 pb-3 pt-4 active:opacity-60">
-        <View className="flex-row items-center gap-3">
+        <View className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
           <IconTile icon={set?.source === 'readBack' ? 'archive-outline' : 'albums-outline'} />
-          <View className="flex-1">
+          <View className={isLargeText ? 'grow basis-3/4' : 'flex-1'}>
             <Text variant="title">{entry.name}</Text>
             <Text variant="caption" numberOfLines={1}>
               {entry.siteNote || 'No site note'}
