@@ -37,6 +37,15 @@ export function StateProviders({
     saveRecord(dependencies, dependencies.repositories.logs.failInterruptedLogs());
   }, [dependencies]);
 
+  // Android can recreate the Activity and keep the JavaScript runtime, and with it the link.
+  useEffect(
+    () => () => {
+      machineStores.transferStore.getState().cancelTransfer();
+      machineStores.connectionStore.getState().disconnectMachine();
+    },
+    [machineStores]
+  );
+
   return (
     <ServicesContext value={services}>
       <RepositoriesContext value={dependencies.repositories}>

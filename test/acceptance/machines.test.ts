@@ -177,6 +177,15 @@ describe('Maintenance', () => {
     expect(await waitForText(/Hysteresis is 3 °C, not 4 °C/)).toBeVisible();
   });
 
+  test('does not offer to discard a save that is pending', async () => {
+    const { controller } = await connectToMachine();
+    controller.injectFault('dropResponse', request => request.name === 'writeParams');
+
+    await pressControl('Maintenance', 'Proportional', 'Save to machine', 'Back');
+
+    expect(await waitForText('Saved and read back.')).toBeVisible();
+  });
+
   test('keeps a parameter that was changed on the machine meanwhile', async () => {
     const { controller } = await connectToMachine();
     await pressControl('Maintenance', 'Proportional');

@@ -9,6 +9,7 @@ import {
   createSetFixture,
 } from '../support/fixtures';
 import {
+  advanceTime,
   getButton,
   pressAndroidBack,
   pressControl,
@@ -119,6 +120,17 @@ test('dropping a dose gives a haptic tap', async () => {
   await dragRow('Reorder Alkali', -1);
 
   expect(phone.services.haptics.triggerFeedback.mock.calls).toEqual([['tap']]);
+});
+
+test('a scroll that takes over a drag puts the row down', async () => {
+  await openProgram({ dosing: createSeriesDosing([1, 2]) });
+  await pressControl('Wash', 'Chemical dosing');
+  fireEvent(screen.getByLabelText('Reorder Alkali'), 'pressIn');
+
+  fireEvent(screen.getByText('One after another'), 'scrollBeginDrag', { nativeEvent: {} });
+  await advanceTime(100);
+
+  expect(screen.queryByTestId('lifted-row')).toBeNull();
 });
 
 test('the Move up accessibility action reorders a dose', async () => {

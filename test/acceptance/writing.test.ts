@@ -12,6 +12,7 @@ import {
   createSpin,
 } from '../support/fixtures';
 import {
+  advanceTime,
   getButton,
   pressAndroidBack,
   pressControl,
@@ -73,6 +74,17 @@ describe('the backup', () => {
     await pressControl('Back up', 'Close');
 
     expect(screen.getByText('Back up this machine first?')).toBeVisible();
+  });
+
+  test('is offered again after its set was deleted', async () => {
+    await startTransfer();
+    await pressControl('Back up');
+    await waitForText('Write 1 program');
+
+    await pressControl('Back', 'Back', 'Back', 'Actions for Backup 2027-01-09', 'Delete', 'Delete');
+    await pressControl('Connected', 'Write set', 'Hotel');
+
+    expect(await waitForText('Back up this machine first?')).toBeVisible();
   });
 
   test('is not offered again after the app’s own write', async () => {
@@ -211,6 +223,15 @@ describe('during a write', () => {
     await pressAndroidBack();
 
     expect(screen.getByText('Cancel the transfer?')).toBeVisible();
+  });
+
+  test('recreating the app’s root stops the write', async () => {
+    const phone = await startSlowWrite();
+
+    await restartApp(phone);
+    await advanceTime(5000);
+
+    expect(dumpMemory(phone.controller)).toEqual({});
   });
 
   test('Cancel is disabled once the commit is sent', async () => {

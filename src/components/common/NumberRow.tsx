@@ -19,6 +19,7 @@ type NumberRowProps = NumberInputOptions & {
 export function NumberRow({ step, detail, badge, ...options }: NumberRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const input = useNumberInput(options);
+  const controlsWidth = (options.unit.symbol.length > 3 ? 244 : 200) * fontScale;
   return (
     <View className="gap-1.5 px-4 py-3">
       <View className="flex-row flex-wrap items-center gap-2">
@@ -27,9 +28,10 @@ export function NumberRow({ step, detail, badge, ...options }: NumberRowProps): 
           <Text variant="caption">{formatRange(options.range, options.unit)}</Text>
           {detail ? <Text variant="caption">{detail}</Text> : null}
         </View>
-        <View className="grow flex-row gap-1">
+        {/* Without a basis, Yoga measures a row with a growing child at the full width. */}
+        <View className="max-w-full grow flex-row gap-1" style={{ flexBasis: controlsWidth }}>
           <StepButton input={input} step={-step} />
-          <NumberBox input={input} className="min-w-[88px] grow" />
+          <NumberBox input={input} className="flex-1" />
           <StepButton input={input} step={step} />
         </View>
       </View>

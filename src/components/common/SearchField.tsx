@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useImmediateText } from '@/hooks/useImmediateText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { PlainInput } from './PlainInput';
@@ -18,6 +19,7 @@ export function SearchField({
   onChange,
 }: SearchFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  const textProps = useImmediateText(query, onChange);
   return (
     <View
       className={`flex-row items-center gap-2 rounded-control border bg-surface pl-3 ${
@@ -29,8 +31,7 @@ export function SearchField({
         role="searchbox"
         aria-label={label}
         placeholder={placeholder}
-        value={query}
-        onChangeText={onChange}
+        {...textProps}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         autoCapitalize="none"

@@ -4,6 +4,7 @@ import { TextInput } from 'react-native-paper';
 import { countCharacters } from '@/domain/text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFieldValidity } from '@/hooks/useFormValidity';
+import { useImmediateText } from '@/hooks/useImmediateText';
 import { RADII, SIZES } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 import { COMPACT_FONT_SCALE, Text } from './Text';
@@ -34,6 +35,7 @@ export function TextField({
   isAutoFocused,
 }: TextFieldProps): ReactElement {
   const colors = useColors();
+  const textProps = useImmediateText(value, onChange);
   const submitForm = useContext(FormSubmitContext);
   const length = countCharacters(value.trim());
   const error = length > maxLength ? `Use ${maxLength} characters or fewer.` : null;
@@ -52,8 +54,7 @@ export function TextField({
       <TextInput
         mode="outlined"
         aria-label={label}
-        value={value}
-        onChangeText={onChange}
+        {...textProps}
         onSubmitEditing={submitForm}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         placeholder={placeholder}

@@ -57,6 +57,7 @@ export function ReorderableList<Item>({
   const { haptics } = useServices();
   const { rows, reorderRows, restoreRows } = useKeyedRows(items);
   const [isDragging, setIsDragging] = useState(false);
+  const [cancelCount, setCancelCount] = useState(0);
 
   const moveRow = useLatestCallback(async (fromIndex: number, toIndex: number) => {
     if (toIndex !== fromIndex && toIndex >= 0 && toIndex < items.length) {
@@ -88,6 +89,12 @@ export function ReorderableList<Item>({
     [moveRow, renderRow, rowGap]
   );
 
+  // If a scroll takes over the gesture, the library leaves the row lifted until the keys change.
+  function cancelDrag(): void {
+    setIsDragging(false);
+    setCancelCount(cancelCount + 1);
+  }
+
   return (
     <DraggableFlatList
       {...PAGE_SCROLL_PROPS}
@@ -97,12 +104,13 @@ export function ReorderableList<Item>({
       // The lifted row must stay mounted however far the list scrolls.
       windowSize={isDragging ? 21 : 3}
       onDragBegin={() => setIsDragging(true)}
-      keyExtractor={row => row.key}
+      keyExtractor={row => `${row.key}-${cancelCount}`}
       renderItem={renderItem}
       onDragEnd={({ from, to }) => {
         setIsDragging(false);
         moveRow(from, to);
       }}
+      onScrollBeginDrag={isDragging ? cancelDrag : undefined}
       animationConfig={DROP_SPRING}
       autoscrollSpeed={AUTOSCROLL_STEP}
       dragHitSlop={BACK_SWIPE_EDGE}

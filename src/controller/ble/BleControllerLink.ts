@@ -1,5 +1,5 @@
 import type { ControllerParams, Counters } from '@/domain/maintenance';
-import { ControllerError } from '../controllerError';
+import { ControllerError, hasErrorCode } from '../controllerError';
 import type {
   CommitRequest,
   ControllerInfo,
@@ -123,9 +123,18 @@ export class BleControllerLink implements ControllerLink {
     request: Request,
     decodeResponse: (reader: ByteReader) => Value
   ): Promise<Value> {
-    if (!this.connection) {
+    const { connection } = this;
+    if (!connection) {
       throw new ControllerError('DISCONNECTED', `${request.name} was called without a connection`);
     }
-    return executeRequest(this.connection.pipeline, request, decodeResponse);
+    try {
+      return await executeRequest(connection.pipeline, request, decodeResponse);
+    } catch (error) {
+      // A stalled write blocks every later request, and only a new connection clears it.
+      if (hasErrorCode(error, 'TIMEOUT')) {
+        connection.handleLoss(error);
+      }
+      throw error;
+    }
   }
 }

@@ -76,6 +76,14 @@ export class GattConnection {
     await Promise.allSettled([this.manager.cancelDeviceConnection(this.deviceId)]);
   }
 
+  /** One disconnect arrives as a write rejection, a monitor error and an event, in any order. */
+  handleLoss(error: unknown): void {
+    if (!this.closeReason) {
+      this.close(translateBleError(error, 'DISCONNECTED'));
+      this.onLost?.();
+    }
+  }
+
   private async connectToDevice(): Promise<void> {
     await this.manager.connectToDevice(this.deviceId);
     if (this.closeReason) {
@@ -141,14 +149,6 @@ export class GattConnection {
       this.handleLoss(error);
     } else if (notification?.value) {
       this.pipeline.receivePacket(fromBase64(notification.value));
-    }
-  }
-
-  /** One disconnect arrives as a write rejection, a monitor error and an event, in any order. */
-  private handleLoss(error: unknown): void {
-    if (!this.closeReason) {
-      this.close(translateBleError(error, 'DISCONNECTED'));
-      this.onLost?.();
     }
   }
 }

@@ -26,7 +26,7 @@ export type FailedTransfer = { status: 'failed'; job: TransferJob; errorCode: Co
 type Transfer = { status: 'idle' } | RunningTransfer | DoneTransfer | FailedTransfer;
 
 /** The contents of a controller that this app last backed up or wrote. */
-type KnownContents = { directory: Directory; backupName: string | null };
+type KnownContents = { directory: Directory; backupSet: ProgramSet | null };
 
 export type TransferState = {
   transfer: Transfer;
@@ -81,7 +81,7 @@ export function createTransferStore(
       const { directory } = result;
       connectionStore.setState({ machine: { ...machine, directory } });
       if (job.type !== 'read') {
-        const contents = { directory, backupName: job.type === 'backup' ? result.set.name : null };
+        const contents = { directory, backupSet: job.type === 'backup' ? result.set : null };
         set({ knownContents: { ...get().knownContents, [machine.adapter.deviceId]: contents } });
       }
       return result;

@@ -160,6 +160,16 @@ describe('a retry', () => {
     expect(listRequestedSlots(app.controller, 'readBlock')).toEqual([1, 2, 3, 4, 5]);
   });
 
+  test('succeeds on a new connection after a packet write stalled', async () => {
+    const app = await connectStores({ sets: [SET] });
+    jest
+      .spyOn(app.manager, 'writeCharacteristicWithoutResponseForDevice')
+      .mockReturnValueOnce(new Promise(() => {}));
+    await app.writeSet(SET);
+
+    expect((await app.retryTransfer()).status).toBe('done');
+  });
+
   test('keeps its position if it cannot reconnect', async () => {
     const app = await failAtProgram3();
     app.manager.areAdaptersInRange = false;

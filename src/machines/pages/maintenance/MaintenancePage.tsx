@@ -34,7 +34,10 @@ export function MaintenancePage(): ReactElement {
 
   const params = { ...snapshot, ...edits };
   const hasChanges = findChangedParams(params, snapshot).length > 0;
-  const leavePage = useLeaveGuard(hasChanges, () => setIsDiscardOpen(true));
+  // A pending save can no longer be discarded, so the page stays until its result is shown.
+  const leavePage = useLeaveGuard(hasChanges || saveParams.isPending, () =>
+    setIsDiscardOpen(!saveParams.isPending)
+  );
   const refreshErrorCode = refresh.isError ? getErrorCode(refresh.error) : null;
   const linkErrorCode = connection.status === 'failed' ? connection.errorCode : refreshErrorCode;
   const hasSaveResult = saveParams.isSuccess || saveParams.isError;

@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { SetLoader } from '@/components/laundry/SetLoader';
 import { getErrorCode } from '@/controller/controllerError';
-import { haveEqualEntries } from '@/controller/memoryLayout';
 import type { ProgramSet } from '@/domain/programSet';
 import type { PageProps } from '@/navigation/routes';
+import { useBackupStatus } from '../../hooks/useBackupStatus';
 import { useMachine, useMachineName } from '../../hooks/useMachine';
 import { useMachineRefresh } from '../../hooks/useMachineRefresh';
-import { useTransferStore } from '../../store/machineStores';
 import { BackupOffer } from './ui/BackupOffer';
 import { ChangeReview } from './ui/ChangeReview';
 import { ModelMismatch } from './ui/ModelMismatch';
@@ -24,12 +23,10 @@ export function WriteReviewPage({ route }: PageProps<'WriteReview'>): ReactEleme
 /** The steps before a write: the backup offer, the model check, and the review of the changes. */
 function WriteReview({ set }: { set: ProgramSet }): ReactElement {
   const refresh = useMachineRefresh();
-  const { adapter, model, directory } = useMachine();
+  const { model } = useMachine();
   const subtitle = `${set.name} to ${useMachineName()}`;
-  const knownContents = useTransferStore(state => state.knownContents[adapter.deviceId]);
+  const { needsBackup, backupName } = useBackupStatus();
   const [isBackupDeclined, setIsBackupDeclined] = useState(false);
-  const areContentsKnown =
-    knownContents !== undefined && haveEqualEntries(knownContents.directory, directory);
 
   if (refresh.isFetching) {
     return <ReviewLoading subtitle={subtitle} fraction={0} />;
@@ -43,7 +40,7 @@ function WriteReview({ set }: { set: ProgramSet }): ReactElement {
       />
     );
   }
-  if (directory.entries.length > 0 && !areContentsKnown && !isBackupDeclined) {
+  if (needsBackup && !isBackupDeclined) {
     return <BackupOffer subtitle={subtitle} onDecline={() => setIsBackupDeclined(true)} />;
   }
   if (set.modelCode !== model.code) {
@@ -54,7 +51,7 @@ function WriteReview({ set }: { set: ProgramSet }): ReactElement {
       subtitle={subtitle}
       set={set}
       model={model}
-      backupName={areContentsKnown ? knownContents.backupName : null}
+      backupName={backupName}
       onRefresh={refresh.refetch}
     />
   );

@@ -21,7 +21,7 @@ export function TemperatureGauge({ tempC }: { tempC: number }): ReactElement {
   const size = useIllustrationSize();
   const isHeated = tempC > 0;
   return (
-    <View className="items-center justify-center">
+    <View className="items-center justify-center" style={{ width: size, height: size }}>
       <Svg aria-hidden width={size} height={size} viewBox="0 6 200 200">
         <Defs>
           <LinearGradient id="gaugeFill">
