@@ -7,7 +7,8 @@ import {
   MachineStoresContext,
   type MachineStores,
 } from '@/machines/store/machineStores';
-import { saveRecord, type StoreDependencies } from '@/machines/store/storeDependencies';
+import { reportHistoryFailure } from '@/machines/store/reportHistoryFailure';
+import type { StoreDependencies } from '@/machines/store/storeDependencies';
 import type { Services } from '@/services/services';
 import { ServicesContext } from '@/services/useServices';
 import { createImportStore, ImportStoreContext, type ImportStore } from '@/sets/store/import.store';
@@ -34,7 +35,7 @@ export function StateProviders({
   );
 
   useEffect(() => {
-    saveRecord(dependencies, dependencies.repositories.logs.failInterruptedLogs());
+    reportHistoryFailure(dependencies, dependencies.repositories.logs.failInterruptedLogs());
   }, [dependencies]);
 
   // Android can recreate the Activity and keep the JavaScript runtime, and with it the link.
@@ -63,7 +64,7 @@ export function StateProviders({
 
 function createAppState(services: Services): AppState {
   const overlayStore = createOverlayStore();
-  const showError = overlayStore.getState().showToast;
+  const { showError } = overlayStore.getState();
   // Stored data never goes stale, because the repositories put each write into the cache.
   const queryClient = new QueryClient({
     defaultOptions: {

@@ -46,6 +46,10 @@ export function isSpinDrain(drainType: DrainType): boolean {
   return drainType === 'spinLow' || drainType === 'spinHigh';
 }
 
+export function clearUnusedSpinFields(bath: Bath): Bath {
+  return isSpinDrain(bath.drainType) ? bath : { ...bath, spinRpm: null, spinDurationMin: null };
+}
+
 /** Sets each bath's index to its position in the array. */
 export function reindexBaths(baths: Bath[]): Bath[] {
   return baths.map((bath, index) => ({ ...bath, index }));

@@ -13,7 +13,7 @@ export type MachineModel = {
   modelId: number;
 };
 
-// Provisional values: docs/machine-models.md gives their derivation.
+// Provisional values: docs/laundry.md gives their derivation.
 const MODEL_ROWS: [string, ModelSeries, number, number, number, number, number][] = [
   // code, series, capacityKg, maxRpm, minRpm, levelRawMax, modelId
   ['HE-35', 'HE', 16, 550, 10, 30, 101],

@@ -40,6 +40,11 @@ export function previewModelChange(set: ProgramSet, model: MachineModel): ModelC
   };
 }
 
+export function affectsPrograms(preview: ModelChangePreview): boolean {
+  const { clampedSpeeds, raisableSpins, invalidatedPrograms } = preview;
+  return clampedSpeeds.length + raisableSpins.length + invalidatedPrograms.length > 0;
+}
+
 export function changeSetModel(
   set: ProgramSet,
   model: MachineModel,

@@ -49,7 +49,7 @@ export function createUniqueSetName(name: string, existingSets: { name: string }
   return createUniqueName(name, existingNames, MAX_SET_NAME_LENGTH);
 }
 
-export function getSetContent(set: ProgramSet): SetContent {
+export function getSetContent(set: SetContent): SetContent {
   const { name, siteNote, modelCode, channelAssignments } = set;
   return {
     name,
@@ -58,6 +58,14 @@ export function getSetContent(set: ProgramSet): SetContent {
     channelAssignments,
     programs: set.programs.map(getProgramContent),
   };
+}
+
+export function haveEqualContent(a: ProgramSet, b: ProgramSet): boolean {
+  // Parsing puts the keys in the schema's order, so equal content gives equal text.
+  const [jsonA, jsonB] = [a, b].map(set =>
+    JSON.stringify(getSetContent(programSetSchema.parse(set)))
+  );
+  return jsonA === jsonB;
 }
 
 export function findProgram(set: ProgramSet, slot: number): Program | null {

@@ -5,6 +5,7 @@ type ProgramTotals = {
   /** Excludes filling, heating and spinning. */
   bathTimeMin: number;
   spinTimeMin: number;
+  totalTimeMin: number;
   /** 0 if no bath is heated. */
   peakTempC: number;
   /** The minutes programmed at peakTempC; 0 if no bath is heated. */
@@ -14,9 +15,12 @@ type ProgramTotals = {
 export function calculateProgramTotals(baths: Bath[]): ProgramTotals {
   const peakTempC = Math.max(0, ...baths.map(bath => bath.tempC));
   const peakBaths = baths.filter(bath => bath.tempC > 0 && bath.tempC === peakTempC);
+  const bathTimeMin = calculateBathTimeMin(baths);
+  const spinTimeMin = sumValues(baths.map(bath => bath.spinDurationMin ?? 0));
   return {
-    bathTimeMin: calculateBathTimeMin(baths),
-    spinTimeMin: sumValues(baths.map(bath => bath.spinDurationMin ?? 0)),
+    bathTimeMin,
+    spinTimeMin,
+    totalTimeMin: bathTimeMin + spinTimeMin,
     peakTempC,
     thermalHoldMin: calculateBathTimeMin(peakBaths),
   };

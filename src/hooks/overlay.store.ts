@@ -8,6 +8,8 @@ type OverlayState = {
   /** The number of open sheets and dialogs. */
   modalCount: number;
   showToast: (message: string) => void;
+  /** Shows the message to the user, and logs the technical cause. */
+  showError: (message: string, cause: unknown) => void;
   hideToast: () => void;
   /** Returns the function to call when the modal closes. */
   registerModal: () => () => void;
@@ -20,6 +22,10 @@ export function createOverlayStore(): OverlayStore {
     toast: null,
     modalCount: 0,
     showToast: message => set({ toast: { id: (get().toast?.id ?? 0) + 1, message } }),
+    showError: (message, cause) => {
+      console.warn('Operation failed', cause);
+      get().showToast(message);
+    },
     hideToast: () => set({ toast: null }),
     registerModal: () => {
       set({ modalCount: get().modalCount + 1, toast: null });
@@ -36,4 +42,8 @@ export function useOverlayStore<Value>(selectValue: (state: OverlayState) => Val
 
 export function useShowToast(): (message: string) => void {
   return useOverlayStore(state => state.showToast);
+}
+
+export function useShowError(): OverlayState['showError'] {
+  return useOverlayStore(state => state.showError);
 }

@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { SetFullError } from '@/domain/editing/editPrograms';
 import { SET_FULL_MESSAGE } from '@/domain/format/labels';
-import { useShowToast } from './overlay.store';
+import { useShowError } from './overlay.store';
 
 const SAVE_FAILED_MESSAGE = 'Couldn’t save. Nothing on this phone changed. Try again.';
 
@@ -20,7 +20,7 @@ export function useAction<Input = void, Result = void>(
   runOperation: (input: Input) => Promise<Result>,
   errorMessage = SAVE_FAILED_MESSAGE
 ): Action<Input, Result> {
-  const showToast = useShowToast();
+  const showError = useShowError();
   const isPendingRef = useRef(false);
 
   return useLatestCallback(async (input: Input, onSuccess?: (result: Result) => void) => {
@@ -28,14 +28,16 @@ export function useAction<Input = void, Result = void>(
       return false;
     }
     isPendingRef.current = true;
-    const [outcome] = await Promise.allSettled([runOperation(input)]);
-    isPendingRef.current = false;
-
-    if (outcome.status === 'rejected') {
-      showToast(outcome.reason instanceof SetFullError ? SET_FULL_MESSAGE : errorMessage);
+    let result: Result;
+    try {
+      result = await runOperation(input);
+    } catch (error) {
+      showError(error instanceof SetFullError ? SET_FULL_MESSAGE : errorMessage, error);
       return false;
+    } finally {
+      isPendingRef.current = false;
     }
-    onSuccess?.(outcome.value);
+    onSuccess?.(result);
     return true;
   });
 }

@@ -105,13 +105,15 @@ describe('createProgramSheets', () => {
     expect(pages[1].text).toContain('Total per load | 7 | Channel 7 · 35 s');
   });
 
-  test('flags an invalid program in the list, and gives the reason on its sheet', async () => {
+  test.each([
+    ['flags an invalid program in the list', 0, 'Program 1 | Not ready'],
+    ['gives the reason on an invalid program’s sheet', 1, 'Not ready | Bath 2: no dosing time.'],
+  ])('%s', async (_description, pageIndex, expectedText) => {
     const baths = createBathsFixture({}, { dosing: createParallelDosing([1], 0) });
 
     const pages = await renderPages({ programs: [createProgramFixture({ baths })] });
 
-    expect(pages[0].text).toContain('Program 1 | Not ready');
-    expect(pages[1].text).toContain('Not ready | Bath 2: no dosing time.');
+    expect(pages[pageIndex].text).toContain(expectedText);
   });
 
   test('marks a view-only program', async () => {

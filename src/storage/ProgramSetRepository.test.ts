@@ -132,3 +132,11 @@ test('a maximum set is stored in less than 1 MB', async () => {
 
   expect(Buffer.byteLength(values.get(`set:${set.id}`)!)).toBeLessThan(1_000_000);
 });
+
+test('an update with a program that fails the schema is rejected', async () => {
+  const set = createSetFixture({ programs: [createProgramFixture()] });
+  const { sets } = await createRepository([set]);
+  const programs = [{ ...set.programs[0], baths: [] }];
+
+  await expect(sets.updateSet(set.id, () => ({ ...set, programs }))).rejects.toThrow('baths');
+});

@@ -11,6 +11,7 @@ import {
   createProgramsFixture,
   createSeriesDosing,
   createSetFixture,
+  createSpin,
   SP_60,
 } from '../support/fixtures';
 import {
@@ -87,16 +88,21 @@ test('check 4: dragging channel 3 to the top gives 3, 1, 2, also after a restart
   expect(getDoseOrder()).toEqual([3, 1, 2]);
 });
 
-test('check 5: 500 rpm is raw 128 on the SP-60, and is clamped to 400 with a warning on the HE-110', async () => {
-  const phone = await renderApp({
+test('check 5: 500 rpm has the raw value 128 on the SP-60', async () => {
+  await renderApp({
     sets: [createSetFixture({ programs: createProgramsFixture(1) })],
   });
 
   await pressControl('Hotel', 'Program 1', 'Wash', 'Drain type', 'High spin');
   await typeAndLeaveField('Spin speed', '500');
   expect(screen.getByText('Controller value 128')).toBeVisible();
+});
 
-  await pressControl('Review', 'Finish', 'Back', 'SP-60', 'HE', 'HE-110', 'Use HE-110');
+test('check 5: a change to the HE-110 clamps 500 rpm to 400 after a warning', async () => {
+  const programs = [createProgramFixture({ baths: createBathsFixture(createSpin(500)) })];
+  const phone = await renderApp({ sets: [createSetFixture({ programs })] });
+
+  await pressControl('Hotel', 'SP-60', 'HE', 'HE-110', 'Use HE-110');
   expect(screen.getByText('1 speed will be limited.')).toBeVisible();
   expect(screen.getByText('500 → 400 rpm')).toBeVisible();
 

@@ -57,6 +57,16 @@ test('a duplicate delivery gives one preview', async () => {
   expect(screen.getByText('No program sets yet')).toBeVisible();
 });
 
+test('a duplicate delivery is not read again', async () => {
+  const phone = await renderApp();
+  const file = createIncomingFile(HOTEL_BYTES);
+  await openFileWithApp(phone, file);
+
+  await openFileWithApp(phone, file);
+
+  expect(file.readBytes).toHaveBeenCalledTimes(1);
+});
+
 test('the same file opened again after Cancel gives a new preview', async () => {
   const phone = await renderApp();
   await openFileWithApp(phone, createIncomingFile(HOTEL_BYTES));

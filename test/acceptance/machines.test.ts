@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { createStalePairingError } from '../../dev/fakes/FakeBleError';
+import { createController } from '../../dev/samples/sampleMachines';
 import { ControllerSimulator } from '../../dev/simulator/ControllerSimulator';
+import { createProgramsFixture, createSetFixture } from '../support/fixtures';
 import {
   advanceTime,
   getButton,
@@ -146,11 +148,25 @@ describe('the model of a controller', () => {
     expect(controller.state.modelId).toBe(999);
   });
 
+  test('chosen for an unlisted ID does not apply to another machine', async () => {
+    await connectToMachine({
+      controllers: [999, 999].map(modelId => new ControllerSimulator({ modelId })),
+    });
+    await pressControl('HE-110', 'Use HE-110');
+    await waitForText('HE-110 · Battery-free');
+
+    await pressControl('Disconnect', 'Connect', 'Washer 2');
+
+    expect(await waitForText('Unknown model ID 999 – choose model')).toBeVisible();
+  });
+
   test('is corrected only after a warning', async () => {
     const { controller } = await connectToMachine();
 
     await pressControl('Change model', 'SP-75', 'Use SP-75');
-    expect(screen.getByText(/would then run at other speeds/)).toBeVisible();
+    await waitForText(/would then run at other speeds/);
+    await advanceTime(1000);
+    expect(controller.state.modelId).toBe(402);
 
     await pressControl('Change model');
     await waitForText('SP-75 · Battery-free');
@@ -165,6 +181,17 @@ test('a lost link shows Reconnect at once', async () => {
   await advanceTime(50);
 
   expect(getButton('Reconnect')).toBeEnabled();
+});
+
+test('reading over a set asks for confirmation', async () => {
+  await connectToMachine({
+    sets: [createSetFixture()],
+    controllers: [createController('SP-60', createProgramsFixture(1))],
+  });
+
+  await pressControl('Read memory', 'Over an existing set', 'Hotel');
+
+  expect(screen.getByText('Overwrite “Hotel”?')).toBeVisible();
 });
 
 describe('Maintenance', () => {

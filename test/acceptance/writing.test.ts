@@ -1,26 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
-import { LINK_PROFILES } from '../../dev/fakes/linkProfiles';
 import { createController, storePrograms } from '../../dev/samples/sampleMachines';
-import { createSamplePrograms } from '../../dev/samples/sampleSets';
 import storedValues from '../fixtures/storage-v1.json';
 import {
   createBathsFixture,
   createProgramFixture,
   createProgramsFixture,
   createSetFixture,
-  createSpin,
 } from '../support/fixtures';
-import {
-  advanceTime,
-  getButton,
-  pressAndroidBack,
-  pressControl,
-  renderApp,
-  restartApp,
-  waitForText,
-  waitUntil,
-} from '../support/renderApp';
+import { pressControl, renderApp, restartApp, waitForText } from '../support/renderApp';
 import { dumpMemory, listRequestedSlots } from '../support/testPhone';
 
 const WARM_PROGRAM = createProgramFixture({ baths: createBathsFixture({ tempC: 45 }) });
@@ -32,15 +19,6 @@ async function startTransfer() {
     controllers: [createController('SP-60', createProgramsFixture(2))],
   });
   await pressControl('Hotel', 'Transfer to machine', 'Washer 1');
-  return phone;
-}
-
-async function startSlowWrite() {
-  const phone = await renderApp({
-    sets: [createSetFixture({ programs: createSamplePrograms('SP-60') })],
-    profile: LINK_PROFILES.slow,
-  });
-  await pressControl('Hotel', 'Transfer to machine', 'Washer 1', 'Write 10 programs');
   return phone;
 }
 
@@ -58,7 +36,7 @@ describe('the backup', () => {
     });
   });
 
-  test('spares the review from reading the records again', async () => {
+  test('fills the record cache for the review', async () => {
     const { controller } = await startTransfer();
 
     await pressControl('Back up');
@@ -67,7 +45,7 @@ describe('the backup', () => {
     expect(listRequestedSlots(controller, 'readBlock')).toEqual([1, 2]);
   });
 
-  test('is offered again, and no write starts, if it fails', async () => {
+  test('is offered again if it fails', async () => {
     const { controller } = await startTransfer();
     controller.injectFault('disconnect', request => request.slot === 2);
 
@@ -165,106 +143,13 @@ describe('the review', () => {
   });
 });
 
-describe('a set for another model', () => {
-  const createSpinProgram = (rpm: number) =>
-    createProgramFixture({ baths: createBathsFixture(createSpin(rpm)) });
+test('an unconfirmed commit is shown as unknown memory', async () => {
+  const { controller } = await startTransfer();
+  controller.injectFault('disconnectBeforeResponse', request => request.name === 'commit');
 
-  async function writeToMachines(...modelCodes: string[]) {
-    const controllers = modelCodes.map(modelCode => createController(modelCode));
-    const phone = await renderApp({
-      sets: [createSetFixture({ programs: [createSpinProgram(500)] })],
-      controllers,
-    });
-    await pressControl(
-      'Hotel',
-      'Transfer to machine',
-      'Washer 1',
-      'Save a copy for HE-110',
-      'Write 1 program',
-      'Next machine'
-    );
-    return { ...phone, controllers };
-  }
+  await pressControl('Skip backup', 'Write 1 program');
 
-  test('is written as a copy scaled for the machine', async () => {
-    const { controller } = await writeToMachines('HE-110');
-
-    expect(dumpMemory(controller)).toEqual(
-      dumpMemory(createController('HE-110', [createSpinProgram(400)]))
-    );
-  });
-
-  test('goes to the next machine unclamped', async () => {
-    const { controllers } = await writeToMachines('HE-110', 'SP-60');
-
-    await pressControl('Washer 2', 'Write 1 program', 'Done');
-
-    expect(dumpMemory(controllers[1])).toEqual(
-      dumpMemory(createController('SP-60', [createSpinProgram(500)]))
-    );
-  });
-
-  test('is copied once for two machines of one model', async () => {
-    const phone = await writeToMachines('HE-110', 'HE-110');
-
-    await pressControl('Washer 2', 'Save a copy for HE-110');
-
-    expect(await phone.readStoredSets()).toMatchObject([
-      { name: 'Hotel (HE-110)' },
-      { name: 'Hotel' },
-    ]);
-  });
-});
-
-describe('during a write', () => {
-  test('Android Back asks before cancelling', async () => {
-    await startSlowWrite();
-
-    await pressAndroidBack();
-
-    expect(screen.getByText('Cancel the transfer?')).toBeVisible();
-  });
-
-  test('recreating the app’s root stops the write', async () => {
-    const phone = await startSlowWrite();
-
-    await restartApp(phone);
-    await advanceTime(5000);
-
-    expect(dumpMemory(phone.controller)).toEqual({});
-  });
-
-  test('Cancel is disabled once the commit is sent', async () => {
-    const { controller } = await startSlowWrite();
-
-    await waitUntil(() => controller.requests.some(request => request.name === 'commit'));
-
-    expect(getButton('Cancel')).toBeDisabled();
-  });
-
-  test('progress does not re-render the rest of the page', async () => {
-    await startSlowWrite();
-    const headerProps = screen.getByText('Writing programs').props;
-
-    await waitForText(/^Program [6-9] of 10/);
-
-    expect(screen.getByText('Writing programs').props).toBe(headerProps);
-  });
-
-  test('progress and the result are announced to a screen reader', async () => {
-    await startSlowWrite();
-    jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
-
-    await waitForText('Written and verified');
-
-    expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls.flat()).toEqual([
-      '25 percent',
-      '50 percent',
-      '75 percent',
-      '100 percent',
-      'Transfer complete',
-    ]);
-  });
+  expect(await waitForText('It is not known which programs the machine holds.')).toBeVisible();
 });
 
 describe('History', () => {

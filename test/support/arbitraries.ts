@@ -3,7 +3,7 @@ import {
   AGITATION_IDS,
   DRAIN_TYPES,
   FILL_TYPES,
-  isSpinDrain,
+  clearUnusedSpinFields,
   reindexBaths,
   type Bath,
 } from '@/domain/bath';
@@ -88,9 +88,7 @@ function createBathArbitrary(model: MachineModel | null): fc.Arbitrary<Bath> {
       spinRpm: fc.integer(getRpmRange(model)),
       spinDurationMin: fc.integer(RANGES.spinDurationMin),
     })
-    .map(bath =>
-      isSpinDrain(bath.drainType) ? bath : { ...bath, spinRpm: null, spinDurationMin: null }
-    );
+    .map(clearUnusedSpinFields);
 }
 
 function createProgramArbitrary(bathArbitrary: fc.Arbitrary<Bath>): fc.Arbitrary<EditableContent> {

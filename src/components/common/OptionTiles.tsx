@@ -15,8 +15,13 @@ export type TileOption<Value> = {
 };
 
 const SIZES = {
-  regular: { tile: 'gap-0.5 py-3.5', halo: 'size-[68px]', disc: 'size-14', iconSize: 28 },
-  small: { tile: 'py-2.5', halo: 'size-touch', disc: 'size-10', iconSize: 22 },
+  regular: {
+    tile: 'gap-0.5 py-3.5',
+    outerCircle: 'size-[68px]',
+    innerCircle: 'size-14',
+    iconSize: 28,
+  },
+  small: { tile: 'py-2.5', outerCircle: 'size-touch', innerCircle: 'size-10', iconSize: 22 },
 };
 
 type OptionTilesProps<Value> = {
@@ -33,7 +38,9 @@ export function OptionTiles<Value extends string>({
   selectedValue,
   onChange,
 }: OptionTilesProps<Value>): ReactElement {
-  const { tile, halo, disc, iconSize } = useIsShortScreen() ? SIZES.small : SIZES.regular;
+  const { tile, outerCircle, innerCircle, iconSize } = useIsShortScreen()
+    ? SIZES.small
+    : SIZES.regular;
   return (
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-3">
       {options.map(option => {
@@ -45,13 +52,13 @@ export function OptionTiles<Value extends string>({
             isSelected={isSelected}
             onPress={() => !isSelected && onChange(option.value)}
             className={`grow basis-2/5 rounded-card px-2 ${tile}`}>
-            <View className={`mb-1.5 items-center justify-center ${halo}`}>
+            <View className={`mb-1.5 items-center justify-center ${outerCircle}`}>
               <View
                 className="absolute inset-0 rounded-full opacity-15"
                 style={{ backgroundColor: option.color }}
               />
               <View
-                className={`items-center justify-center rounded-full ${disc}`}
+                className={`items-center justify-center rounded-full ${innerCircle}`}
                 style={{ backgroundColor: option.color }}>
                 <Icon name={option.icon} size={iconSize} color="onFill" />
               </View>

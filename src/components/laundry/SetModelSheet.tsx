@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import type { MachineModel } from '@/domain/machineModels';
-import { changeSetModel, previewModelChange } from '@/domain/modelChange';
+import { affectsPrograms, changeSetModel, previewModelChange } from '@/domain/modelChange';
 import type { ProgramSet } from '@/domain/programSet';
 import { useUpdateSet } from '@/hooks/useProgramSets';
 import { Button } from '../common/Button';
@@ -31,10 +31,7 @@ export function SetModelSheet({
   }
 
   function handlePick(model: MachineModel): void {
-    const affectsPrograms = Object.values(previewModelChange(set, model)).some(
-      effects => effects.length > 0
-    );
-    if (affectsPrograms) {
+    if (affectsPrograms(previewModelChange(set, model))) {
       setPendingModel(model);
     } else {
       saveModel(model);

@@ -10,6 +10,7 @@ import { SearchField } from '../common/SearchField';
 import { Sheet } from '../common/Sheet';
 import { LoadingView, StatusView } from '../common/StatusView';
 import { StorageErrorView } from '../common/StorageErrorView';
+import { NoMatchingSets } from './NoMatchingSets';
 
 /** A shorter list fits in the sheet and needs no search field. */
 const MIN_SEARCHABLE_SET_COUNT = 7;
@@ -81,16 +82,5 @@ export function SetPickerSheet({
         />
       )}
     </Sheet>
-  );
-}
-
-export function NoMatchingSets(): ReactElement {
-  return (
-    <StatusView
-      icon="search-outline"
-      tone="neutral"
-      title="No matching sets"
-      message="Try part of the name, the site note or the model."
-    />
   );
 }

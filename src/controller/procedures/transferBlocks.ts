@@ -28,9 +28,10 @@ export async function transferBlocks<Item extends Block, Response>(
   try {
     let doneCount = blocks.length - requests.length;
     for (const { block, response } of requests) {
-      transfer.onProgress?.({ step, block, stepFraction: doneCount++ / blocks.length });
+      transfer.onProgress?.({ step, block, stepFraction: doneCount / blocks.length });
       const value = await response;
       transfer.onResponse?.(block, value);
+      doneCount++;
       throwIfCancelled(signal);
     }
   } finally {

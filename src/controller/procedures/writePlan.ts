@@ -91,14 +91,18 @@ export function filterSlots(plan: WritePlan, ...statuses: SlotStatus[]): SlotPla
   return plan.slots.filter(slotPlan => statuses.includes(slotPlan.status));
 }
 
+export function isSlotWrite(slotPlan: SlotPlan): slotPlan is SlotWrite {
+  return slotPlan.status === 'added' || slotPlan.status === 'modified';
+}
+
 export function getSlotWrites(plan: WritePlan): SlotWrite[] {
-  return plan.slots.filter(slotPlan => 'record' in slotPlan);
+  return plan.slots.filter(isSlotWrite);
 }
 
 /** The slots that the commit replaces or erases. */
 export function getCommitEntries(plan: WritePlan): SlotEntry[] {
   return filterSlots(plan, 'added', 'modified', 'erased').map(slotPlan =>
-    'record' in slotPlan ? createSlotEntry(slotPlan) : createEmptySlotEntry(slotPlan.slot)
+    isSlotWrite(slotPlan) ? createSlotEntry(slotPlan) : createEmptySlotEntry(slotPlan.slot)
   );
 }
 

@@ -1,5 +1,5 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
-import { isSpinDrain, type Bath } from '@/domain/bath';
+import { clearUnusedSpinFields } from '@/domain/bath';
 import type { DecodedProgram } from '@/domain/decodedBath';
 import { MAX_NAME_LENGTH } from '@/domain/limits';
 import { findModelByCode, type MachineModel } from '@/domain/machineModels';
@@ -45,10 +45,6 @@ export function parseViewOnlyProgram(program: ViewOnlyContent): DecodedProgram |
 export function convertToEditable(decoded: DecodedProgram, slot: number): EditableContent | null {
   const content = editableContentSchema.safeParse({ ...decoded, slot }).data;
   return content && decoded.isComplete
-    ? { ...content, baths: content.baths.map(removeUnusedSpin) }
+    ? { ...content, baths: content.baths.map(clearUnusedSpinFields) }
     : null;
-}
-
-function removeUnusedSpin(bath: Bath): Bath {
-  return isSpinDrain(bath.drainType) ? bath : { ...bath, spinRpm: null, spinDurationMin: null };
 }

@@ -84,3 +84,12 @@ test('adaptProgram clamps speeds to the target model', () => {
 
   expect(content.baths[0].spinRpm).toBe(400);
 });
+
+test('adaptProgram drops an omitted dose', () => {
+  const { content } = adaptProgram(PROGRAM, createSetFixture(), [
+    { sourceChannel: 1, target: 5 },
+    { sourceChannel: 2, target: 'omitted' },
+  ]);
+
+  expect(getEnabledChannels(content.baths[0].dosing)).toEqual([5]);
+});

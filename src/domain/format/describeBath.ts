@@ -7,7 +7,7 @@ import {
 import type { DecodedBath, UnknownCode } from '../decodedBath';
 import { getEnabledSteps, type Dose } from '../dosing';
 import { calculateBathTimeMin } from '../programTotals';
-import { UNITS, type UnitSystem } from '../units';
+import { COMMON_UNITS, UNITS, type UnitSystem } from '../units';
 import {
   AGITATION_LABELS,
   DOSING_MODE_LABELS,
@@ -69,6 +69,20 @@ export function formatBathFields(bath: DecodedBath, context: FormatContext): Bat
   return fields;
 }
 
+/** "Normal · 40 rpm" */
+export function summarizeAgitation(bath: Bath): string {
+  return `${AGITATION_LABELS[bath.agitationId]} · ${formatRpm(bath.rpmWash)}`;
+}
+
+/** "High spin · 1,000 rpm · 4 min". An invalid program's spin can lack either value. */
+export function summarizeDrain({ drainType, spinRpm, spinDurationMin }: Bath): string {
+  return joinDetails([
+    DRAIN_TYPE_LABELS[drainType],
+    spinRpm === null ? null : formatRpm(spinRpm),
+    spinDurationMin === null ? null : `${spinDurationMin} min`,
+  ]);
+}
+
 /** "Series · 2, 1, 3", "Parallel · 4, 5" or "No dosing" */
 export function summarizeDosing(dosing: DecodedBath['dosing']): string {
   const channels = getEnabledSteps(dosing).map(step => step.channel);
@@ -80,7 +94,10 @@ export function summarizeDosing(dosing: DecodedBath['dosing']): string {
 
 /** "20 s · 100 mL" */
 export function formatDoseAmount(dose: Dose, context: FormatContext): string {
-  return joinDetails([`${dose.durationSec} s`, formatDoseVolume(dose, context)]);
+  return joinDetails([
+    formatQuantity(dose.durationSec, COMMON_UNITS.seconds),
+    formatDoseVolume(dose, context),
+  ]);
 }
 
 /** Returns null unless the channel's pump flow is known. */

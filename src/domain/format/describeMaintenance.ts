@@ -1,4 +1,3 @@
-import type { Device } from '../device';
 import {
   getServiceStatus,
   type ControllerParams,
@@ -7,7 +6,6 @@ import {
   type ParamName,
 } from '../maintenance';
 import { UNITS, type UnitSystem } from '../units';
-import { formatRelativeDate } from './dates';
 import { LANGUAGE_LABELS, TEMP_REG_MODE_LABELS } from './labels';
 import { formatCount, formatNumber, formatQuantity } from './quantities';
 
@@ -74,9 +72,4 @@ export function describeServiceDue(snapshot: MaintenanceSnapshot): {
       ? `Service due in ${difference}`
       : `Service overdue by ${difference}`;
   return { title, detail };
-}
-
-/** "SP-60 · Visited yesterday" */
-export function summarizeDevice(device: Device): string {
-  return `${device.lastModelCode ?? 'No model'} · Visited ${formatRelativeDate(device.lastSeenAt)}`;
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { bathSchema, isSpinDrain, reindexBaths, type Bath } from '../bath';
+import { bathSchema, clearUnusedSpinFields, reindexBaths, type Bath } from '../bath';
 import { channelAssignmentsSchema } from '../channelAssignment';
 import { dosingSchema } from '../dosing';
 import { CHANNEL_COUNT, MAX_BATH_COUNT, MAX_PROGRAM_COUNT } from '../limits';
@@ -57,10 +57,6 @@ export const setFileSchema = z.object({
 function limitItemCount<Item>(schema: z.ZodType<Item[]>, maxCount: number): z.ZodType<Item[]> {
   const lengthSchema: z.ZodType = z.array(z.unknown()).max(maxCount);
   return lengthSchema.pipe(schema);
-}
-
-function clearUnusedSpinFields(bath: Bath): Bath {
-  return isSpinDrain(bath.drainType) ? bath : { ...bath, spinRpm: null, spinDurationMin: null };
 }
 
 /** If the indexes contradict the array order, the intended wash sequence is ambiguous. */

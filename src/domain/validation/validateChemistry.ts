@@ -11,24 +11,26 @@ export function validateChemistry(
   assignments: ChannelAssignment[]
 ): ValidationIssue[] {
   const issues: ValidationIssue[] = [];
-  let previousWater: ChemicalType[] = [];
+  let typesInPreviousWater: ChemicalType[] = [];
   let isWaterCarriedOver = false;
 
   for (const bath of baths) {
-    const dosed = getDosedChemicalTypes(bath, assignments);
-    const water: ChemicalType[] = isWaterCarriedOver ? [...previousWater, ...dosed] : dosed;
-    const hasChlorine = water.includes('chlorineBleach');
-    const hasChlorineResidue = !hasChlorine && previousWater.includes('chlorineBleach');
+    const dosedTypes = getDosedChemicalTypes(bath, assignments);
+    const typesInWater: ChemicalType[] = isWaterCarriedOver
+      ? [...typesInPreviousWater, ...dosedTypes]
+      : dosedTypes;
+    const hasChlorine = typesInWater.includes('chlorineBleach');
+    const hasChlorineResidue = !hasChlorine && typesInPreviousWater.includes('chlorineBleach');
 
     issues.push(
       ...collectIssues(bath.index, [
-        ['chlorineWithSour', mixesWithChlorine('sour', dosed, water)],
-        ['chlorineWithOxygenBleach', mixesWithChlorine('oxygenBleach', dosed, water)],
-        ['sourAfterChlorine', hasChlorineResidue && dosed.includes('sour')],
+        ['chlorineWithSour', mixesWithChlorine('sour', dosedTypes, typesInWater)],
+        ['chlorineWithOxygenBleach', mixesWithChlorine('oxygenBleach', dosedTypes, typesInWater)],
+        ['sourAfterChlorine', hasChlorineResidue && dosedTypes.includes('sour')],
         ['chlorineTooHot', hasChlorine && bath.tempC > MAX_CHLORINE_TEMP_C],
       ])
     );
-    previousWater = water;
+    typesInPreviousWater = typesInWater;
     isWaterCarriedOver = bath.drainType === 'noDrain';
   }
   return issues;
@@ -48,9 +50,11 @@ function getDosedChemicalTypes(bath: Bath, assignments: ChannelAssignment[]): Ch
 /** True only for a bath that doses one of the two, so that the issue names a bath that can fix it. */
 function mixesWithChlorine(
   chemicalType: ChemicalType,
-  dosed: ChemicalType[],
-  water: ChemicalType[]
+  dosedTypes: ChemicalType[],
+  typesInWater: ChemicalType[]
 ): boolean {
   const pair: ChemicalType[] = ['chlorineBleach', chemicalType];
-  return pair.every(type => water.includes(type)) && pair.some(type => dosed.includes(type));
+  return (
+    pair.every(type => typesInWater.includes(type)) && pair.some(type => dosedTypes.includes(type))
+  );
 }

@@ -50,19 +50,19 @@ function mergeAdvertisement(
   adapters: ScannedAdapter[],
   { deviceId, name, rssi }: Advertisement
 ): ScannedAdapter[] {
-  const known = adapters.find(adapter => adapter.deviceId === deviceId);
-  const merged = {
+  const knownAdapter = adapters.find(adapter => adapter.deviceId === deviceId);
+  const mergedAdapter = {
     deviceId,
-    name: name || known?.name || `Adapter ${deviceId.replace(/\W/g, '').slice(-4)}`,
+    name: name || knownAdapter?.name || `Adapter ${deviceId.replace(/\W/g, '').slice(-4)}`,
     signalBarCount:
       rssi === null
-        ? known?.signalBarCount ?? 1
+        ? knownAdapter?.signalBarCount ?? 1
         : 1 + SIGNAL_THRESHOLDS.filter(threshold => rssi >= threshold).length,
   };
-  if (!known) {
-    return [...adapters, merged];
+  if (!knownAdapter) {
+    return [...adapters, mergedAdapter];
   }
-  return shallow(known, merged)
+  return shallow(knownAdapter, mergedAdapter)
     ? adapters
-    : adapters.map(adapter => (adapter === known ? merged : adapter));
+    : adapters.map(adapter => (adapter === knownAdapter ? mergedAdapter : adapter));
 }

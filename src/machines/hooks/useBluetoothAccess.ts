@@ -18,7 +18,10 @@ export function useBluetoothAccess(): BluetoothStatus {
   const [adapterState, setAdapterState] = useState<AdapterState>('unknown');
 
   useEffect(() => {
-    bluetooth.requestPermission().then(setIsGranted, () => setIsGranted(false));
+    bluetooth.requestPermission().then(setIsGranted, error => {
+      console.warn('requestPermission() failed', error);
+      setIsGranted(false);
+    });
   }, [bluetooth]);
   useEffect(
     () => (isGranted ? bluetooth.subscribeToAdapterState(setAdapterState) : undefined),

@@ -1,4 +1,4 @@
-import { getSetContent, programSetSchema, type ProgramSet } from '@/domain/programSet';
+import { haveEqualContent, type ProgramSet } from '@/domain/programSet';
 import { useAction, type Action } from '@/hooks/useAction';
 import { useRepositories } from '@/hooks/useRepositories';
 
@@ -9,13 +9,6 @@ export function useSaveModelCopy(): Action<ProgramSet, ProgramSet> {
     const sameNameEntry = (await sets.readIndex()).find(entry => entry.name === copy.name);
     // An unreadable set of that name is left alone, and the copy is saved beside it.
     const existingSet = sameNameEntry && (await sets.readSet(sameNameEntry.id).catch(() => null));
-    return existingSet && serializeContent(existingSet) === serializeContent(copy)
-      ? existingSet
-      : sets.addSet(copy);
+    return existingSet && haveEqualContent(existingSet, copy) ? existingSet : sets.addSet(copy);
   });
-}
-
-/** Parsing puts the keys in the schema's order, so equal content gives equal text. */
-function serializeContent(set: ProgramSet): string {
-  return JSON.stringify(getSetContent(programSetSchema.parse(set)));
 }

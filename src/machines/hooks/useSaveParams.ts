@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { ControllerError } from '@/controller/controllerError';
 import { findChangedParams, type ControllerParams } from '@/domain/maintenance';
-import { useShowToast } from '@/hooks/overlay.store';
+import { useShowError } from '@/hooks/overlay.store';
 import { useRepositories } from '@/hooks/useRepositories';
 import { useServices } from '@/services/useServices';
 import { useConnectionStore } from '../store/machineStores';
@@ -13,7 +13,7 @@ export function useSaveParams(): UseMutationResult<void, Error, Partial<Controll
   const dependencies = {
     services: useServices(),
     repositories: useRepositories(),
-    showError: useShowToast(),
+    showError: useShowError(),
   };
   const refreshMachine = useConnectionStore(state => state.refreshMachine);
   const { adapter } = useMachine();

@@ -13,14 +13,14 @@ import { useMachine } from './useMachine';
 
 type Comparison = { plan: WritePlan; machineRecords: SlotRecord[] };
 
-/** Plans the write and reads the machine's side of each difference. `fraction` is the progress. */
+/** Plans the write and reads the machine's side of each difference. `progressFraction` is the progress. */
 export function useWritePlan(
   set: ProgramSet,
   model: MachineModel
-): { comparison: UseQueryResult<Comparison>; fraction: number } {
+): { comparison: UseQueryResult<Comparison>; progressFraction: number } {
   const { controllerLink } = useServices();
   const { directory, recordCache } = useMachine();
-  const [fraction, setFraction] = useState(0);
+  const [progressFraction, setProgressFraction] = useState(0);
 
   const comparison = useQuery({
     queryKey: ['writePlan', useId(), set.id, set.updatedAt, directory],
@@ -30,10 +30,10 @@ export function useWritePlan(
       const machineRecords = await readAffectedRecords(controllerLink, plan, {
         cache: recordCache,
         signal,
-        onProgress: progress => setFraction(progress.stepFraction),
+        onProgress: progress => setProgressFraction(progress.stepFraction),
       });
       return { plan, machineRecords };
     },
   });
-  return { comparison, fraction };
+  return { comparison, progressFraction };
 }

@@ -8,7 +8,8 @@ import {
   type Adapter,
   type Machine,
 } from './machine';
-import { saveRecord, type StoreDependencies } from './storeDependencies';
+import { reportHistoryFailure } from './reportHistoryFailure';
+import type { StoreDependencies } from './storeDependencies';
 
 export type Connection =
   | { status: 'idle' | 'connecting' | 'identifying' | 'choosingModel' | 'ready' }
@@ -58,7 +59,7 @@ export function createConnectionStore(dependencies: StoreDependencies): Connecti
     function setMachine(machine: Machine): Machine {
       const { adapter, model, snapshot } = machine;
       set({ machine, connection: { status: model ? 'ready' : 'choosingModel' } });
-      saveRecord(
+      reportHistoryFailure(
         dependencies,
         devices.recordVisit({
           id: adapter.deviceId,
@@ -66,7 +67,7 @@ export function createConnectionStore(dependencies: StoreDependencies): Connecti
           lastModelCode: model?.code ?? null,
         })
       );
-      saveRecord(dependencies, snapshots.saveSnapshot(snapshot));
+      reportHistoryFailure(dependencies, snapshots.saveSnapshot(snapshot));
       return machine;
     }
 
@@ -85,6 +86,7 @@ export function createConnectionStore(dependencies: StoreDependencies): Connecti
           const errorCode = getErrorCode(error);
           // Whatever cancelled this attempt has already set the state.
           if (errorCode !== 'CANCELLED') {
+            console.warn(`Connecting to deviceId=${adapter.deviceId} failed`, error);
             link.disconnect();
             set({ connection: { status: 'failed', errorCode } });
           }

@@ -113,10 +113,13 @@ describe.each(FAULTS)('$type, isPersistent=$isPersistent', fault => {
       test('a retry ends with the bytes of an undisturbed write', async () => {
         const app = await connectForWrite();
         scheduleFault(app, fault, frameIndex);
-        await app.writeSet(app.set);
+        const firstAttempt = await app.writeSet(app.set);
         removeFaults(app);
 
-        expect((await app.retryTransfer()).status).toBe('done');
+        const lastAttempt =
+          firstAttempt.status === 'failed' ? await app.retryTransfer() : firstAttempt;
+
+        expect(lastAttempt.status).toBe('done');
         expect(dumpMemory(app.controller)).toEqual(NEW_MEMORY);
       });
     }

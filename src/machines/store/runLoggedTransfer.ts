@@ -3,7 +3,8 @@ import { getErrorCode } from '@/controller/controllerError';
 import type { TransferLog } from '@/domain/transferLog';
 import { ERROR_TEXTS } from '../components/errorTexts';
 import type { Adapter } from './machine';
-import { saveRecord, type StoreDependencies } from './storeDependencies';
+import { reportHistoryFailure } from './reportHistoryFailure';
+import type { StoreDependencies } from './storeDependencies';
 
 type LoggedTransfer<Result> = {
   direction: TransferLog['direction'];
@@ -36,17 +37,18 @@ export async function runLoggedTransfer<Result>(
 
   function endLog(fields: Partial<TransferLog>): void {
     const endedLog = { ...log, ...fields, endedAt: new Date().toISOString() };
-    saveRecord(dependencies, dependencies.repositories.logs.saveLog(endedLog));
+    reportHistoryFailure(dependencies, dependencies.repositories.logs.saveLog(endedLog));
     haptics.triggerFeedback(endedLog.state === 'done' ? 'success' : 'error');
   }
 
   keepAwake.setEnabled(true);
   try {
-    await saveRecord(dependencies, dependencies.repositories.logs.saveLog(log));
+    await reportHistoryFailure(dependencies, dependencies.repositories.logs.saveLog(log));
     const result = await transfer.runTransfer();
     endLog({ state: 'done', ...transfer.getResultFields?.(result) });
     return result;
   } catch (error) {
+    console.warn(`Transfer with direction=${transfer.direction} failed`, error);
     const errorCode = getErrorCode(error);
     endLog(
       errorCode === 'CANCELLED'

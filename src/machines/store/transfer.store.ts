@@ -44,8 +44,8 @@ export type TransferState = {
 
 export type TransferStore = StoreApi<TransferState>;
 
-export function isRunning(transfer: Transfer): transfer is RunningTransfer {
-  return 'startTimeMs' in transfer;
+export function isTransferRunning(transfer: Transfer): transfer is RunningTransfer {
+  return ['connecting', 'transferring', 'verifying'].includes(transfer.status);
 }
 
 export function createTransferStore(
@@ -100,7 +100,7 @@ export function createTransferStore(
 
       startJob: async job => {
         const { transfer, progress } = get();
-        if (isRunning(transfer)) {
+        if (isTransferRunning(transfer)) {
           return;
         }
         const isRetry = transfer.status === 'failed' && transfer.job === job;

@@ -87,6 +87,32 @@ test('fails verification if the controller discards an erase', async () => {
   });
 });
 
+test('a failed verification leaves the memory state unknown', async () => {
+  const app = await connectStores({ sets: [SET] });
+  app.controller.state.isDiscardingWrites = true;
+
+  const { job } = await app.writeSet(SET);
+
+  expect(job.procedure.getMemoryState()).toBe('unknown');
+});
+
+test('a refused commit leaves the memory state old', async () => {
+  const app = await connectStores({ sets: [SET] });
+  storePrograms(app.controller, 'SP-60', [createProgramFixture({ slot: 20 })]);
+
+  const { job } = await app.writeSet(SET);
+
+  expect(job.procedure.getMemoryState()).toBe('old');
+});
+
+test('a write started during another is ignored', async () => {
+  const app = await connectStores({ sets: [SET] });
+
+  await Promise.all([app.writeSet(SET), app.writeSet(SET)]);
+
+  expect(listRequestedSlots(app.controller, 'writeBlock')).toEqual([1, 2, 3, 4, 5]);
+});
+
 test('fails with MACHINE_RUNNING during a wash', async () => {
   const app = await connectStores({ sets: [SET] });
   app.controller.state.isRunning = true;

@@ -16,7 +16,8 @@ import {
 import { truncateText } from '@/domain/text';
 import type { Repositories } from '@/storage/repositories';
 import type { Machine } from './machine';
-import { saveRecord, type StoreDependencies } from './storeDependencies';
+import { reportHistoryFailure } from './reportHistoryFailure';
+import type { StoreDependencies } from './storeDependencies';
 
 export type WriteJob = {
   type: 'write';
@@ -61,7 +62,7 @@ async function runWriteJob(
     );
   }
   const directory = await procedure.runAttempt(options);
-  saveRecord(
+  reportHistoryFailure(
     dependencies,
     devices.updateDevice(machine.adapter.deviceId, { lastWrittenSetId: set.id })
   );
@@ -91,7 +92,7 @@ async function runReadJob(
       job,
       { modelCode: model.code, programs },
       machine,
-      dependencies.repositories
+      dependencies
     );
     return { set, programCount: programs.length, directory };
   } catch (error) {
@@ -106,7 +107,7 @@ async function saveReadResult(
   job: ReadJob,
   { modelCode, programs }: Pick<SetContent, 'modelCode' | 'programs'>,
   { adapter }: Machine,
-  repositories: Repositories
+  { repositories, showError }: StoreDependencies
 ): Promise<ProgramSet> {
   if (job.set) {
     return repositories.sets.updateSet(job.set.id, set =>
@@ -114,9 +115,14 @@ async function saveReadResult(
     );
   }
   // The label and the chemicals are optional: unreadable ones must not prevent a backup.
-  const devices = await repositories.devices.readValue().catch(() => []);
-  const device = devices.find(candidate => candidate.id === adapter.deviceId);
-  const channelAssignments = await readLastWrittenAssignments(device, repositories).catch(() => []);
+  let device: Device | undefined;
+  let channelAssignments: ChannelAssignment[] = [];
+  try {
+    device = (await repositories.devices.readValue()).find(({ id }) => id === adapter.deviceId);
+    channelAssignments = await readLastWrittenAssignments(device, repositories);
+  } catch (error) {
+    showError('Couldn’t read this machine’s chemicals. Name them in the new set.', error);
+  }
 
   const name = createReadSetName(job.type);
   const siteNote = truncateText(device?.label ?? adapter.name, MAX_SITE_NOTE_LENGTH);

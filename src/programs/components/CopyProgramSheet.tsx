@@ -13,7 +13,8 @@ import type { Program } from '@/domain/program';
 import { listFreeSlots, type ProgramSet } from '@/domain/programSet';
 import { useShowToast } from '@/hooks/overlay.store';
 import { useUpdateSet } from '@/hooks/useProgramSets';
-import { ChannelMatchList, TargetChannelSheet } from './ChannelMatchList';
+import { ChannelMatchList } from './ChannelMatchList';
+import { TargetChannelSheet } from './TargetChannelSheet';
 
 type CopyProgramSheetProps = { sourceSet: ProgramSet; program: Program; onClose: () => void };
 

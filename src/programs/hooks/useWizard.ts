@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import type { WizardDraft } from '@/domain/wizardDraft';
-import { useShowToast } from '@/hooks/overlay.store';
+import { useShowError } from '@/hooks/overlay.store';
 import { useRepositories } from '@/hooks/useRepositories';
 import { createWizardStore, type WizardState } from '../store/wizard.store';
 
@@ -11,16 +11,16 @@ const SAVE_FAILED_MESSAGE = 'Couldn’t save your progress. Finish before you cl
 export function useWizard(initialDraft: WizardDraft, isUnsaved: boolean): WizardState {
   const [store] = useState(() => createWizardStore(initialDraft, isUnsaved));
   const { drafts } = useRepositories();
-  const showToast = useShowToast();
+  const showError = useShowError();
 
   useEffect(
     () =>
       store.subscribe((state, previousState) => {
         if (state.hasUnsavedChanges && state.draft !== previousState.draft) {
-          drafts.saveDraft(state.draft).catch(() => showToast(SAVE_FAILED_MESSAGE));
+          drafts.saveDraft(state.draft).catch(error => showError(SAVE_FAILED_MESSAGE, error));
         }
       }),
-    [store, drafts, showToast]
+    [store, drafts, showError]
   );
   return useStore(store);
 }

@@ -1,13 +1,13 @@
 import type { Bath } from '@/domain/bath';
 import { getDoseIntervals } from '@/domain/dosing';
-import type { FormatContext } from '@/domain/format/describeBath';
 import {
-  AGITATION_LABELS,
-  DOSING_MODE_LABELS,
-  DRAIN_TYPE_LABELS,
-  FILL_TYPE_LABELS,
-} from '@/domain/format/labels';
-import { formatRpm, formatTemperature } from '@/domain/format/quantities';
+  summarizeAgitation,
+  summarizeDrain,
+  type FormatContext,
+} from '@/domain/format/describeBath';
+import { DOSING_MODE_LABELS, FILL_TYPE_LABELS } from '@/domain/format/labels';
+import { formatTemperature } from '@/domain/format/quantities';
+import { sumDosesByChannel } from '@/domain/programTotals';
 import { createRow, createStack, type Element } from '../pdf/layout';
 import { PDF_COLORS, PDF_TEXT } from '../pdf/styles';
 import {
@@ -18,7 +18,7 @@ import {
   type Column,
 } from '../pdf/table';
 import { createText } from '../pdf/text';
-import { createDoseList, sumDoses } from './doseList';
+import { createDoseList } from './doseList';
 
 const NUMBER_WIDTH = 11;
 const NAME_WIDTH = 84;
@@ -39,7 +39,7 @@ export const BATH_TABLE_HEADER = createTableHeader(COLUMNS);
 /** One row per bath, then the chemical totals if the program doses any. */
 export function createBathTableRows(baths: Bath[], context: FormatContext): Element[] {
   const rows = baths.map(bath => createBathRow(bath, context));
-  const totalDoses = sumDoses(baths);
+  const totalDoses = sumDosesByChannel(baths);
   if (totalDoses.length > 0) {
     const label = createText('Total per load', PDF_TEXT.cellStrong);
     const line = createDosingLine(label, createDoseList(totalDoses, context));
@@ -57,8 +57,8 @@ function createBathRow(bath: Bath, context: FormatContext): Element {
       `${bath.levelPct}%`,
       formatTemperature(bath.tempC, context.unitSystem),
       `${bath.durationMin} min`,
-      `${AGITATION_LABELS[bath.agitationId]} · ${formatRpm(bath.rpmWash)}`,
-      formatDrain(bath),
+      summarizeAgitation(bath),
+      summarizeDrain(bath),
     ]),
   ];
   const doses = getDoseIntervals(bath.dosing);
@@ -79,11 +79,4 @@ function createDosingLine(label: Element, doseList: Element): Element {
     ],
     { gap: COLUMN_GAP }
   );
-}
-
-/** "High spin · 1,000 rpm · 4 min". An invalid program's spin can lack either value. */
-function formatDrain({ drainType, spinRpm, spinDurationMin }: Bath): string {
-  const speed = spinRpm && formatRpm(spinRpm);
-  const duration = spinDurationMin && `${spinDurationMin} min`;
-  return [DRAIN_TYPE_LABELS[drainType], speed, duration].filter(Boolean).join(' · ');
 }

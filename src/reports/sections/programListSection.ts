@@ -84,6 +84,5 @@ function formatProgramTime(program: Program): string {
   if (isViewOnly(program)) {
     return 'View only';
   }
-  const { bathTimeMin, spinTimeMin } = calculateProgramTotals(program.baths);
-  return `${bathTimeMin + spinTimeMin} min`;
+  return `${calculateProgramTotals(program.baths).totalTimeMin} min`;
 }

@@ -1,5 +1,5 @@
 import { createFileName } from '@/domain/fileName';
-import { getSetContent, type ProgramSet } from '@/domain/programSet';
+import type { ProgramSet } from '@/domain/programSet';
 import { encodeSetFile } from '@/domain/setFile/encodeSetFile';
 import { SET_FILE_EXTENSION, SET_FILE_MIME_TYPE } from '@/domain/setFile/setFileFormat';
 import { useShareFile } from '@/hooks/useShareFile';
@@ -10,6 +10,6 @@ export function useShareSet(): (set: ProgramSet) => void {
     shareFile({
       fileName: createFileName(set.name, SET_FILE_EXTENSION),
       mimeType: SET_FILE_MIME_TYPE,
-      bytes: encodeSetFile(getSetContent(set)),
+      bytes: encodeSetFile(set),
     });
 }

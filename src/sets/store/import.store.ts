@@ -31,9 +31,10 @@ export function createImportStore(): ImportStore {
         return;
       }
       set({ queue: [...get().queue, { uri, result: null }] });
-      const result = await file
-        .readBytes(MAX_SET_FILE_BYTES + 1)
-        .then(decodeSetFile, () => UNREADABLE_RESULT);
+      const result = await file.readBytes(MAX_SET_FILE_BYTES + 1).then(decodeSetFile, error => {
+        console.warn('readBytes() failed', error);
+        return UNREADABLE_RESULT;
+      });
       set({ queue: get().queue.map(entry => (entry.uri === uri ? { uri, result } : entry)) });
     },
     dequeueFile: uri => set({ queue: get().queue.filter(entry => entry.uri !== uri) }),

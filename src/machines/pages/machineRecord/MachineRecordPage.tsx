@@ -8,7 +8,7 @@ import { Header } from '@/components/layout/Header';
 import { BottomBar, Page, PageContent } from '@/components/layout/Page';
 import { getDeviceName } from '@/domain/device';
 import { formatDayAndTime } from '@/domain/format/dates';
-import { summarizeDevice } from '@/domain/format/describeMaintenance';
+import { summarizeDevice } from '@/domain/format/describeDevice';
 import type { PageProps } from '@/navigation/routes';
 import { CountersCard } from '../../components/CountersCard';
 import { ServiceCard } from '../../components/ServiceCard';

@@ -3,7 +3,7 @@ import { Page } from '@/components/layout/Page';
 import { useShowToast } from '@/hooks/overlay.store';
 import type { PageProps } from '@/navigation/routes';
 import { useTransferStore } from '../../store/machineStores';
-import { isRunning } from '../../store/transfer.store';
+import { isTransferRunning } from '../../store/transfer.store';
 import { TransferDone } from './ui/TransferDone';
 import { TransferFailed } from './ui/TransferFailed';
 import { TransferRunning } from './ui/TransferRunning';
@@ -29,7 +29,7 @@ export function TransferPage({ navigation, route }: PageProps<'Transfer'>): Reac
 
   return (
     <Page>
-      {isRunning(transfer) && <TransferRunning {...transfer} />}
+      {isTransferRunning(transfer) && <TransferRunning {...transfer} />}
       {transfer.status === 'done' && (
         <TransferDone transfer={transfer} originalSetId={reviewParams?.originalSetId} />
       )}

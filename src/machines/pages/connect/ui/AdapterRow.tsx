@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { LinkRow } from '@/components/common/ActionRow';
 import { Pill } from '@/components/common/Pill';
-import { summarizeDevice } from '@/domain/format/describeMaintenance';
+import { summarizeDevice } from '@/domain/format/describeDevice';
 import { useDeviceRecord } from '../../../hooks/useDeviceRecord';
 import type { Adapter } from '../../../store/machine';
 

@@ -4,7 +4,7 @@ import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { ModelPickerSheet } from '@/components/laundry/ModelPickerSheet';
 import { getErrorCode } from '@/controller/controllerError';
 import type { MachineModel } from '@/domain/machineModels';
-import { useShowToast } from '@/hooks/overlay.store';
+import { useShowError } from '@/hooks/overlay.store';
 import { ERROR_TEXTS } from '../../../components/errorTexts';
 import { useDeviceRecord } from '../../../hooks/useDeviceRecord';
 import { useMachine } from '../../../hooks/useMachine';
@@ -16,7 +16,7 @@ export function ControllerModelSheet({ onClose }: { onClose: () => void }): Reac
   const machine = useMachine();
   const { device } = useDeviceRecord(machine.adapter.deviceId);
   const chooseModel = useConnectionStore(state => state.chooseModel);
-  const showToast = useShowToast();
+  const showError = useShowError();
   const saveModel = useMutation({
     mutationFn: chooseModel,
     onSuccess: onClose,
@@ -26,7 +26,7 @@ export function ControllerModelSheet({ onClose }: { onClose: () => void }): Reac
 
   function showFailure(error: unknown): void {
     const { title, advice } = ERROR_TEXTS[getErrorCode(error)];
-    showToast(`The model is not confirmed. ${title}. ${advice}`);
+    showError(`The model is not confirmed. ${title}. ${advice}`, error);
   }
 
   function confirmModel(model: MachineModel): void {

@@ -31,11 +31,11 @@ export function ChangeReview({
   backupName,
   onRefresh,
 }: ChangeReviewProps): ReactElement {
-  const { comparison, fraction } = useWritePlan(set, model);
+  const { comparison, progressFraction } = useWritePlan(set, model);
   const [shouldErase, setShouldErase] = useState(false);
 
   if (comparison.isPending) {
-    return <ReviewLoading subtitle={subtitle} fraction={fraction} />;
+    return <ReviewLoading subtitle={subtitle} fraction={progressFraction} />;
   }
   if (comparison.isError) {
     return (

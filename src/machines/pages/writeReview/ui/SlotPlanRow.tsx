@@ -6,7 +6,7 @@ import { NumberBadge } from '@/components/common/NumberBadge';
 import { Pill, type PillProps } from '@/components/common/Pill';
 import { Text } from '@/components/common/Text';
 import type { SlotRecord } from '@/controller/memoryLayout';
-import type { SlotPlan, SlotStatus } from '@/controller/procedures/writePlan';
+import { isSlotWrite, type SlotPlan, type SlotStatus } from '@/controller/procedures/writePlan';
 import { decodeProgram } from '@/controller/record/decodeProgram';
 import { summarizeIssue } from '@/domain/format/describeIssue';
 import { summarizeProgram } from '@/domain/format/describeSet';
@@ -39,7 +39,7 @@ export function SlotPlanRow({
   model,
 }: SlotPlanRowProps): ReactElement {
   const program = 'program' in slotPlan ? slotPlan.program : null;
-  const isWritten = 'record' in slotPlan;
+  const isWritten = isSlotWrite(slotPlan);
   const warnings = isWritten ? validateBaths(listBaths([slotPlan.program]), set) : [];
   const title = program?.name ?? (machineRecord ? decodeProgram(machineRecord, model).name : '');
 

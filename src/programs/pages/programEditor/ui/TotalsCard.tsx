@@ -12,7 +12,7 @@ import { DoseList } from '../../../components/DoseList';
 type TotalsCardProps = { baths: Bath[]; channelAssignments: ChannelAssignment[] };
 
 export function TotalsCard({ baths, channelAssignments }: TotalsCardProps): ReactElement {
-  const { bathTimeMin, spinTimeMin } = calculateProgramTotals(baths);
+  const { bathTimeMin, spinTimeMin, totalTimeMin } = calculateProgramTotals(baths);
   const doses = sumDosesByChannel(baths);
   return (
     <View className="gap-3 pt-3">
@@ -20,7 +20,7 @@ export function TotalsCard({ baths, channelAssignments }: TotalsCardProps): Reac
       <RowCard>
         <ListRow
           leading={<IconTile icon="time-outline" />}
-          title={`${bathTimeMin + spinTimeMin} min`}
+          title={`${totalTimeMin} min`}
           subtitle={`${bathTimeMin} min of baths and ${spinTimeMin} of spin, plus filling and heating`}
         />
         {doses.length > 0 && (

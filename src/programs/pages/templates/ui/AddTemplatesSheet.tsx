@@ -6,6 +6,7 @@ import { Notice } from '@/components/common/Notice';
 import { NumberRow } from '@/components/common/NumberRow';
 import { addPrograms } from '@/domain/editing/editPrograms';
 import { formatDoseVolume } from '@/domain/format/describeBath';
+import { describeInvalidReason } from '@/domain/format/describeIssue';
 import { formatCount, joinDetails } from '@/domain/format/quantities';
 import { RANGES } from '@/domain/limits';
 import type { ProgramSet } from '@/domain/programSet';
@@ -86,8 +87,8 @@ export function AddTemplatesSheet({
       {invalidProgram && (
         <Notice
           tone="danger"
-          title={`Dosing outlasts a bath of ${invalidProgram.name}.`}
-          message="Shorten the times."
+          title={`${invalidProgram.name} would be invalid.`}
+          message={`${describeInvalidReason(invalidProgram, set)}.`}
         />
       )}
       {chemicals.length === 0 && (

@@ -5,14 +5,9 @@ import type { IconName } from '@/components/common/Icon';
 import { BATH_PHASES, type Bath, type BathPhase } from '@/domain/bath';
 import type { ChannelAssignment } from '@/domain/channelAssignment';
 import { getDoseIntervals } from '@/domain/dosing';
-import { summarizeDosing } from '@/domain/format/describeBath';
-import {
-  AGITATION_LABELS,
-  DRAIN_TYPE_LABELS,
-  FILL_TYPE_LABELS,
-  PHASE_LABELS,
-} from '@/domain/format/labels';
-import { formatRpm, formatTemperature, joinDetails } from '@/domain/format/quantities';
+import { summarizeAgitation, summarizeDosing, summarizeDrain } from '@/domain/format/describeBath';
+import { FILL_TYPE_LABELS, PHASE_LABELS } from '@/domain/format/labels';
+import { formatTemperature } from '@/domain/format/quantities';
 import { useSettings } from '@/hooks/useSettings';
 import { DoseList } from '../../../components/DoseList';
 import { FILL_TYPE_DETAILS } from './phaseOptions';
@@ -35,12 +30,12 @@ export function PhaseSummaryCard({
     temperature: { icon: 'thermometer-outline', title: formatTemperature(bath.tempC, unitSystem) },
     agitation: {
       icon: 'sync-outline',
-      title: formatMotion(AGITATION_LABELS[bath.agitationId], bath.rpmWash, bath.durationMin),
+      title: `${summarizeAgitation(bath)} · ${bath.durationMin} min`,
     },
     dosing: { icon: 'flask-outline', title: summarizeDosing(bath.dosing) },
     drain: {
       icon: 'funnel-outline',
-      title: formatMotion(DRAIN_TYPE_LABELS[bath.drainType], bath.spinRpm, bath.spinDurationMin),
+      title: summarizeDrain(bath),
     },
   };
   return (
@@ -61,12 +56,4 @@ export function PhaseSummaryCard({
       ))}
     </RowCard>
   );
-}
-
-function formatMotion(label: string, rpm: number | null, durationMin: number | null): string {
-  return joinDetails([
-    label,
-    rpm === null ? null : formatRpm(rpm),
-    durationMin === null ? null : `${durationMin} min`,
-  ]);
 }

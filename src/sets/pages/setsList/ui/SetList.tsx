@@ -3,7 +3,7 @@ import { FlatList, View, type ListRenderItemInfo } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { SearchField } from '@/components/common/SearchField';
 import { SectionTitle } from '@/components/common/SectionTitle';
-import { NoMatchingSets } from '@/components/laundry/SetPickerSheet';
+import { NoMatchingSets } from '@/components/laundry/NoMatchingSets';
 import { PAGE_SCROLL_PROPS } from '@/components/layout/Page';
 import { searchSets } from '@/domain/programSet';
 import type { SetIndexEntry } from '@/storage/setIndex';
