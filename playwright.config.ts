@@ -5,6 +5,9 @@ import type { AppOptions } from './test/e2e/support/fixtures';
 const DEV_SERVER_PORT = Number(process.env.E2E_PORT ?? 5199);
 const BUILD_SERVER_PORT = DEV_SERVER_PORT + 1;
 
+// Without --bypass-lock, Vite refuses to start while the developer's own preview is running.
+const SERVER_FLAGS = '--strictPort --bypass-lock';
+
 const SCREENSHOT_VARIANTS = {
   light: {},
   dark: { colorScheme: 'dark' },
@@ -16,7 +19,8 @@ export default defineConfig<AppOptions>({
   outputDir: 'build/playwright',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: '100%',
+  // More than the cores of a small machine, because the tests mostly wait for the simulated link.
+  workers: 4,
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
@@ -27,9 +31,9 @@ export default defineConfig<AppOptions>({
     launchOptions: getChromiumLaunchOptions(),
   },
   webServer: [
-    { command: `npm run dev -- --port ${DEV_SERVER_PORT} --strictPort`, port: DEV_SERVER_PORT },
+    { command: `npm run dev -- --port ${DEV_SERVER_PORT} ${SERVER_FLAGS}`, port: DEV_SERVER_PORT },
     {
-      command: `npm run preview -- --port ${BUILD_SERVER_PORT} --strictPort`,
+      command: `npm run preview -- --port ${BUILD_SERVER_PORT} ${SERVER_FLAGS}`,
       port: BUILD_SERVER_PORT,
       timeout: 180_000,
     },

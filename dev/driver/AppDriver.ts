@@ -31,17 +31,24 @@ export class AppDriver {
     await this.getText(text).first().waitFor();
   }
 
+  /** Playwright would also wait for a double-tap guard, but its retries take twice as long. */
+  async pressElement(locator: Locator): Promise<void> {
+    await locator.waitFor();
+    await this.page.waitForFunction("!document.querySelector('[data-testid=double-tap-guard]')");
+    await locator.click();
+  }
+
   /** Presses each button in turn. */
   async pressButton(...names: Name[]): Promise<void> {
     for (const name of names) {
-      await this.getControl('button', name).click();
+      await this.pressElement(this.getControl('button', name));
     }
   }
 
   /** Presses each row or tile in turn, by its title. */
   async pressText(...texts: Name[]): Promise<void> {
     for (const text of texts) {
-      await this.getText(text).last().click();
+      await this.pressElement(this.getText(text).last());
     }
   }
 
@@ -93,7 +100,7 @@ export class AppDriver {
   }
 
   async chooseModel(modelCode: string): Promise<void> {
-    await this.getControl('radio', modelCode.slice(0, 2)).click();
+    await this.pressElement(this.getControl('radio', modelCode.slice(0, 2)));
     await this.getControl('radio', new RegExp(`^${modelCode} `)).click();
     await this.pressButton(`Use ${modelCode}`);
   }

@@ -1,6 +1,6 @@
 import { RANGES } from './limits';
 import { parseNumber } from './parseNumber';
-import { COMMON_UNITS, UNITS } from './units';
+import { COMMON_UNITS, getHeatingUnit, UNITS } from './units';
 
 function parseRpm(text: string) {
   return parseNumber(text, COMMON_UNITS.rpm, { min: 10, max: 1000 });
@@ -11,6 +11,7 @@ test.each([
   ['40,0', 40],
   ['40.', 40],
   ['040', 40],
+  ['٤٠', 40],
   ['４０', 40],
   ['1,000', 1000],
   ['1.000', 1000],
@@ -44,5 +45,12 @@ test('accepts a fraction in a unit that has fraction digits', () => {
   expect(parseNumber('10,5', UNITS.us.flowRate, RANGES.flowRateMlPerMin)).toEqual({
     status: 'valid',
     value: 311,
+  });
+});
+
+test('a typed 0 °F means no heating', () => {
+  expect(parseNumber('0', getHeatingUnit('us'), RANGES.tempC)).toEqual({
+    status: 'valid',
+    value: 0,
   });
 });

@@ -6,6 +6,8 @@ export type ParsedNumber =
   | { status: 'valid' | 'outOfRange'; value: number }
   | { status: 'empty' | 'notANumber' | 'fraction' };
 
+/** The code point of zero on Arabic, Persian, Devanagari and full-width keypads. */
+const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0xff10];
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([,.\s]\d{3})+$/;
 const DECIMAL_NUMBER = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
 
@@ -14,8 +16,7 @@ const DECIMAL_NUMBER = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
  * grouping ("1,000"), which is how the app itself displays large numbers.
  */
 export function parseNumber(text: string, unit: Unit, metricRange: Range): ParsedNumber {
-  // NFKC turns the full-width digits of East Asian keyboards into ASCII.
-  const trimmedText = text.normalize('NFKC').trim();
+  const trimmedText = convertDigitsToAscii(text).trim();
   const digits = GROUPED_INTEGER.test(trimmedText) ? trimmedText.replace(/\D/g, '') : trimmedText;
   if (!DECIMAL_NUMBER.test(digits)) {
     return { status: digits === '' ? 'empty' : 'notANumber' };
@@ -26,4 +27,13 @@ export function parseNumber(text: string, unit: Unit, metricRange: Range): Parse
   }
   const value = unit.toMetric(typedValue);
   return { status: isInRange(value, metricRange) ? 'valid' : 'outOfRange', value };
+}
+
+function convertDigitsToAscii(text: string): string {
+  return text.replace(/\D/g, character => {
+    const digit = ZERO_CODE_POINTS.map(zero => character.charCodeAt(0) - zero).find(
+      value => value >= 0 && value <= 9
+    );
+    return String(digit ?? character);
+  });
 }

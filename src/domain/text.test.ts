@@ -19,6 +19,10 @@ describe('matchesQuery', () => {
     expect(matchesQuery(['Café Zürich', 'SP-60'], query)).toBe(true);
   });
 
+  test.each(['lodz', 'sondre', 'strasse', "o'brien"])('folds special letters for "%s"', query => {
+    expect(matchesQuery(['Łódź Søndre Straße O’Brien'], query)).toBe(true);
+  });
+
   test('requires every word of the query', () => {
     expect(matchesQuery(['Café Zürich'], 'cafe bern')).toBe(false);
   });

@@ -1,3 +1,5 @@
+import deburr from 'lodash/deburr';
+
 /** Counts code points, so that a character outside the BMP counts once. */
 export function countCharacters(text: string): number {
   return Array.from(text).length;
@@ -29,10 +31,9 @@ export function matchesQuery(fields: string[], query: string): boolean {
     .every(word => searchableText.includes(word));
 }
 
-// Hyphens are removed with the combining marks so that "sp60" matches "SP-60".
+// Hyphens and apostrophes are removed, so that "sp60" matches "SP-60" and "o'b" matches "O’Brien".
 function normalizeForSearch(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f-]/g, '')
+  return deburr(text.normalize('NFD'))
+    .replace(/[-–'’]/g, '')
     .toLowerCase();
 }

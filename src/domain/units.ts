@@ -42,6 +42,16 @@ export const COMMON_UNITS = {
   seconds: createUnit({ symbol: 's' }),
 };
 
+/** For entering a bath's temperature, where 0 means no heating in both systems. */
+export function getHeatingUnit(unitSystem: UnitSystem): Unit {
+  const unit = UNITS[unitSystem].temperature;
+  return {
+    ...unit,
+    fromMetric: tempC => (tempC === 0 ? 0 : unit.fromMetric(tempC)),
+    toMetric: value => (value < 0 ? value : Math.max(0, unit.toMetric(value))),
+  };
+}
+
 type UnitDefinition = { symbol: string; factor?: number; offset?: number; fractionDigits?: number };
 
 function createUnit({ symbol, factor = 1, offset = 0, fractionDigits = 0 }: UnitDefinition): Unit {

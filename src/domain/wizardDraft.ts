@@ -75,9 +75,13 @@ export function applyDraft(set: ProgramSet, draft: WizardDraft): ProgramSet {
 
 /** Returns null if the slot was filled, or the original was edited, while the draft was pending. */
 export function findDraftSlot(set: ProgramSet, draft: WizardDraft): number | null {
-  const original = draft.original && findEditableProgram(set, draft.original.programId);
+  const original = findOriginalProgram(set, draft);
   if (original && original.updatedAt === draft.original?.updatedAt) {
     return original.slot;
   }
   return findProgram(set, draft.slot) ? null : draft.slot;
+}
+
+export function findOriginalProgram(set: ProgramSet, draft: WizardDraft): EditableProgram | null {
+  return draft.original && findEditableProgram(set, draft.original.programId);
 }

@@ -36,13 +36,8 @@ export class ProgramSetRepository {
     return this.mutex.runExclusive(() => this.loadSet(setId));
   }
 
-  /** Stores a new set, under a name that no other set has. */
   addSet(set: ProgramSet): Promise<ProgramSet> {
-    return this.mutex.runExclusive(async () => {
-      const index = await this.loadIndex();
-      const name = createUniqueSetName(set.name, index);
-      return this.storeSet(programSetSchema.parse({ ...set, name }), index);
-    });
+    return this.mutex.runExclusive(() => this.storeSet(programSetSchema.parse(set)));
   }
 
   /** Rejects, without writing, if the set is missing or unreadable, or the result is invalid. */
@@ -58,7 +53,7 @@ export class ProgramSetRepository {
       );
       const changedPrograms = newSet.programs.filter(program => !oldSet.programs.includes(program));
       programSetSchema.parse({ ...newSet, programs: changedPrograms });
-      return this.storeSet(newSet, await this.loadIndex());
+      return this.storeSet(newSet);
     });
   }
 
@@ -87,8 +82,11 @@ export class ProgramSetRepository {
     return set;
   }
 
-  private async storeSet(set: ProgramSet, index: SetIndexEntry[]): Promise<ProgramSet> {
-    const newIndex = [createIndexEntry(set), ...index.filter(entry => entry.id !== set.id)];
+  /** Stores the set under a name that no other set has. */
+  private async storeSet(newSet: ProgramSet): Promise<ProgramSet> {
+    const otherEntries = (await this.loadIndex()).filter(entry => entry.id !== newSet.id);
+    const set = { ...newSet, name: createUniqueSetName(newSet.name, otherEntries) };
+    const newIndex = [createIndexEntry(set), ...otherEntries];
     await this.context.storage.setMany({
       [getSetKey(set.id)]: serializeValue(set),
       [SET_INDEX_KEY]: serializeValue(newIndex),

@@ -21,7 +21,9 @@ export class TransferLogRepository extends StoredValue<TransferLog[]> {
     if ((await this.readValue()).some(isRunning)) {
       await this.updateValue(logs =>
         logs.map(log =>
-          isRunning(log) ? { ...log, state: 'failed', error: 'The app was closed' } : log
+          isRunning(log)
+            ? { ...log, state: 'failed', error: 'The app was closed · Result unknown' }
+            : log
         )
       );
     }

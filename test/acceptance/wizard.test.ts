@@ -7,6 +7,7 @@ import {
   createProgramFixture,
   createSeriesDosing,
   createSetFixture,
+  createSpin,
 } from '../support/fixtures';
 import {
   advanceTime,
@@ -183,6 +184,33 @@ test.each([
   await pressControl('Rinse', ...exitControls);
 
   expect(await phone.repositories.drafts.readValue()).toEqual([]);
+});
+
+test.each([
+  ['Keep both', ['Towels', 'Program 1']],
+  ['Replace it', ['Program 1']],
+])(
+  '"%s" on a draft whose program was renamed meanwhile leaves %j',
+  async (control, expectedNames) => {
+    const phone = await openProgram({});
+    await pressControl('Wash', 'Fill type', 'Hot', 'Review');
+    await restartApp(phone);
+    await pressControl('Hotel', 'Actions for Program 1', 'Rename');
+    await typeText('Program name', 'Towels');
+
+    await pressControl('Save', 'Continue “Program 1”.', 'Finish', control);
+
+    const [set] = await phone.readStoredSets();
+    expect(set.programs.map(program => program.name)).toEqual(expectedNames);
+  }
+);
+
+test('returning to the initial drain type restores its spin', async () => {
+  await openProgram(createSpin(750));
+
+  await pressControl('Wash', 'Drain type', 'Low spin', 'High spin');
+
+  expect(screen.getByLabelText('Spin speed')).toHaveDisplayValue('750');
 });
 
 test('a preset asks for the model if the set has none', async () => {

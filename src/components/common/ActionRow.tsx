@@ -4,7 +4,7 @@ import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { ListRow, type ListRowProps } from './ListRow';
 
-type ActionRowProps = Pick<ListRowProps, 'title' | 'subtitle' | 'trailing' | 'children'> & {
+type ActionRowProps = Omit<ListRowProps, 'leading' | 'titleColor'> & {
   icon: IconName;
   /** "danger" marks a destructive action. */
   tone?: Tone;

@@ -10,6 +10,7 @@ export type ListRowProps = {
   /** A short value at the end of the title's line. */
   titleDetail?: string;
   subtitle?: string | null;
+  maxSubtitleLineCount?: number;
   leading?: ReactNode;
   trailing?: ReactNode;
   /** Shown below the subtitle. */
@@ -25,6 +26,7 @@ export function ListRow({
   titleColor,
   titleDetail,
   subtitle,
+  maxSubtitleLineCount,
   leading,
   trailing,
   children,
@@ -61,7 +63,11 @@ export function ListRow({
         ) : (
           titleText
         )}
-        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        {subtitle ? (
+          <Text variant="caption" numberOfLines={maxSubtitleLineCount}>
+            {subtitle}
+          </Text>
+        ) : null}
         {children}
       </View>
       {trailing}

@@ -3,6 +3,7 @@ import { useEffect, useLayoutEffect, type ReactElement, type ReactNode } from 'r
 import { Keyboard } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useOverlayStore } from '@/hooks/overlay.store';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 /**
  * Renders a sheet or dialog above all pages, while its own page is the focused one. The children
@@ -20,5 +21,10 @@ export function ModalPortal({ children }: { children: ReactNode }): ReactElement
   // Runs before the portal mounts its content, so it cannot blur an auto-focused field there.
   useLayoutEffect(() => Keyboard.dismiss(), []);
 
-  return isFocused ? <Portal>{children}</Portal> : null;
+  return isFocused ? (
+    <Portal>
+      {children}
+      <DoubleTapGuard />
+    </Portal>
+  ) : null;
 }

@@ -27,7 +27,12 @@ export function SetLoader({ setId, children }: SetLoaderProps): ReactElement {
           <StorageErrorView title="This set can’t be read" onRetry={query.refetch} />
         )}
         {query.isSuccess && (
-          <StatusView icon="trash-outline" tone="neutral" title="This set was deleted" />
+          <StatusView
+            icon="trash-outline"
+            tone="neutral"
+            title="This set was deleted"
+            message="Go back and choose another."
+          />
         )}
       </PageContent>
     </Page>

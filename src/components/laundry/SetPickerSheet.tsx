@@ -64,6 +64,7 @@ export function SetPickerSheet({
               icon="albums-outline"
               title={item.name}
               subtitle={item.siteNote}
+              maxSubtitleLineCount={1}
               trailing={<Pill label={item.modelCode ?? 'No model'} />}
               onPress={() => readSet(item.id, set => set && onSelect(set))}
             />

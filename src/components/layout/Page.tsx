@@ -1,7 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZES } from '@/theme/tokens';
+import { DoubleTapGuard } from '../common/DoubleTapGuard';
 import { Text } from '../common/Text';
 import { KeyboardAvoider } from './KeyboardAvoider';
 
@@ -32,6 +34,7 @@ type BottomBarProps = {
 
 export function BottomBar({ hint, notice, children }: BottomBarProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   return (
     <View className="border-t border-border bg-surface" style={{ paddingBottom: bottom }}>
       <View className="w-full max-w-content gap-2 self-center px-4 py-3">
@@ -43,6 +46,7 @@ export function BottomBar({ hint, notice, children }: BottomBarProps): ReactElem
         ) : null}
         <View className="flex-row flex-wrap items-center gap-3">{children}</View>
       </View>
+      {isFocused && <DoubleTapGuard />}
     </View>
   );
 }

@@ -3,18 +3,18 @@ import { moveItem } from './moveItem';
 
 const DEFAULT_DOSE_SEC = 10;
 
-/** The channel fires last. A channel that was on before gets its previous time back. */
+/** A new channel fires last. One that was on before gets its previous order and time back. */
 export function enableChannel(dosing: Dosing, channel: number): Dosing {
-  const previousStep = dosing.steps.find(step => step.channel === channel);
-  const otherSteps = sortByOrder(dosing.steps).filter(step => step !== previousStep);
-  const durationSec = previousStep?.durationSec ?? DEFAULT_DOSE_SEC;
-  const steps = renumberSteps([...otherSteps, { channel, order: 0, durationSec, enabled: true }]);
+  if (dosing.steps.some(step => step.channel === channel)) {
+    return applyDefaultParallelTime(updateStep(dosing, channel, { enabled: true }));
+  }
+  const newStep = { channel, order: 0, durationSec: DEFAULT_DOSE_SEC, enabled: true };
+  const steps = renumberSteps([...sortByOrder(dosing.steps), newStep]);
   return applyDefaultParallelTime({ ...dosing, steps });
 }
 
 export function disableChannel(dosing: Dosing, channel: number): Dosing {
-  const { steps } = updateStep(dosing, channel, { enabled: false });
-  return { ...dosing, steps: renumberSteps(sortByOrder(steps)) };
+  return updateStep(dosing, channel, { enabled: false });
 }
 
 export function setDoseDuration(dosing: Dosing, channel: number, durationSec: number): Dosing {
@@ -32,11 +32,9 @@ export function moveDoseStep(dosing: Dosing, fromIndex: number, toIndex: number)
   return { ...dosing, steps: renumberSteps([...enabledSteps, ...disabledSteps]) };
 }
 
-/** Numbers the enabled steps 1…n in array order, and the disabled ones after them. */
+/** Numbers the steps 1…n in array order. */
 export function renumberSteps(steps: DoseStep[]): DoseStep[] {
-  return [...steps.filter(step => step.enabled), ...steps.filter(step => !step.enabled)].map(
-    (step, index) => ({ ...step, order: index + 1 })
-  );
+  return steps.map((step, index) => ({ ...step, order: index + 1 }));
 }
 
 function applyDefaultParallelTime(dosing: Dosing): Dosing {

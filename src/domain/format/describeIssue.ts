@@ -88,7 +88,10 @@ export function describeIssue(
       } min bath.`,
       'Shorten the doses or lengthen the bath.',
     ],
-    spinSpeedInvalid: ['The spin needs a speed.', 'Enter one within the model’s range.'],
+    spinSpeedInvalid: [
+      bath.spinRpm === null ? 'The spin needs a speed.' : 'This model can’t spin at that speed.',
+      'Enter one within the model’s range.',
+    ],
     spinTimeInvalid: ['The spin needs a time.', describeRange(RANGES.spinDurationMin, ' min')],
     chlorineWithSour: [
       'Chlorine bleach and sour in the same water release toxic gas.',

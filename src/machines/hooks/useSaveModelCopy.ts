@@ -6,9 +6,14 @@ import { useRepositories } from '@/hooks/useRepositories';
 export function useSaveModelCopy(): Action<ProgramSet, ProgramSet> {
   const { sets } = useRepositories();
   return useAction(async copy => {
-    const sameNameEntry = (await sets.readIndex()).find(entry => entry.name === copy.name);
-    // An unreadable set of that name is left alone, and the copy is saved beside it.
-    const existingSet = sameNameEntry && (await sets.readSet(sameNameEntry.id).catch(() => null));
-    return existingSet && haveEqualContent(existingSet, copy) ? existingSet : sets.addSet(copy);
+    for (const entry of await sets.readIndex()) {
+      // An unreadable set is left alone, and the copy is saved beside it.
+      const earlierCopy =
+        entry.name.startsWith(copy.name) && (await sets.readSet(entry.id).catch(() => null));
+      if (earlierCopy && haveEqualContent(earlierCopy, { ...copy, name: earlierCopy.name })) {
+        return earlierCopy;
+      }
+    }
+    return sets.addSet(copy);
   });
 }

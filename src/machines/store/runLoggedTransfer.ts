@@ -1,5 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 import { getErrorCode } from '@/controller/controllerError';
+import { joinDetails } from '@/domain/format/quantities';
 import type { TransferLog } from '@/domain/transferLog';
 import { ERROR_TEXTS } from '../components/errorTexts';
 import type { Adapter } from './machine';
@@ -13,6 +14,8 @@ type LoggedTransfer<Result> = {
   runTransfer: () => Promise<Result>;
   /** The fields of the log that only the result can supply. */
   getResultFields?: (result: Result) => Partial<TransferLog>;
+  /** What a failure means for the machine, if it may have changed. */
+  getFailureNote?: () => string | null;
 };
 
 /** Runs a transfer with the screen kept on, logs it, and signals its result with a haptic tap. */
@@ -53,7 +56,10 @@ export async function runLoggedTransfer<Result>(
     endLog(
       errorCode === 'CANCELLED'
         ? { state: 'cancelled' }
-        : { state: 'failed', error: ERROR_TEXTS[errorCode].title }
+        : {
+            state: 'failed',
+            error: joinDetails([ERROR_TEXTS[errorCode].title, transfer.getFailureNote?.()]),
+          }
     );
     throw error;
   } finally {

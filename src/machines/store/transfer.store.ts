@@ -8,7 +8,7 @@ import type { ProgramSet } from '@/domain/programSet';
 import { isConnected, requireMachine, type ConnectionStore } from './connection.store';
 import { runLoggedTransfer } from './runLoggedTransfer';
 import type { StoreDependencies } from './storeDependencies';
-import { runJob, type JobResult, type TransferJob } from './transferJobs';
+import { getFailureNote, runJob, type JobResult, type TransferJob } from './transferJobs';
 
 export type RunningTransfer = {
   /** "verifying" starts when the commit is sent, and cannot be cancelled. */
@@ -117,6 +117,7 @@ export function createTransferStore(
             adapter: requireMachine(connectionStore.getState()).adapter,
             set: job.set,
             runTransfer: () => runAttempt(job, startTimeMs),
+            getFailureNote: () => getFailureNote(job),
             getResultFields: ({ set: { id, name }, programCount }) => ({
               setId: id,
               setName: name,

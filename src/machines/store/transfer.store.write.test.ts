@@ -282,3 +282,14 @@ test('a log that cannot be stored is reported and does not stop the write', asyn
   expect((await app.writeSet(SET)).status).toBe('done');
   expect(app.showError).toHaveBeenCalled();
 });
+
+test('the log of an unconfirmed commit says that the result is unknown', async () => {
+  const app = await connectStores({ sets: [SET] });
+  app.controller.injectFault('disconnectBeforeResponse', request => request.name === 'commit');
+
+  await app.writeSet(SET);
+
+  expect(await app.repositories.logs.readValue()).toMatchObject([
+    { error: 'Connection lost · Result unknown' },
+  ]);
+});

@@ -45,6 +45,11 @@ export function runJob(job: TransferJob, context: JobContext): Promise<JobResult
   return job.type === 'write' ? runWriteJob(job, context) : runReadJob(job, context);
 }
 
+export function getFailureNote(job: TransferJob): string | null {
+  const notes = { old: null, new: 'Saved but not verified', unknown: 'Result unknown' };
+  return job.type === 'write' ? notes[job.procedure.getMemoryState()] : null;
+}
+
 export function createReadSetName(jobType: ReadJob['type']): string {
   return `${jobType === 'backup' ? 'Backup' : 'Memory'} ${format(new Date(), 'yyyy-MM-dd')}`;
 }
@@ -61,12 +66,17 @@ async function runWriteJob(
       `setId=${set.id} or modelId=${machine.info.modelId} changed after the review`
     );
   }
-  const directory = await procedure.runAttempt(options);
-  reportHistoryFailure(
-    dependencies,
-    devices.updateDevice(machine.adapter.deviceId, { lastWrittenSetId: set.id })
-  );
-  return { set, programCount: getSlotWrites(plan).length, directory };
+  try {
+    const directory = await procedure.runAttempt(options);
+    return { set, programCount: getSlotWrites(plan).length, directory };
+  } finally {
+    if (procedure.getMemoryState() !== 'old') {
+      reportHistoryFailure(
+        dependencies,
+        devices.updateDevice(machine.adapter.deviceId, { lastWrittenSetId: set.id })
+      );
+    }
+  }
 }
 
 async function runReadJob(

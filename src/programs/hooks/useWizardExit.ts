@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import { listFreeSlots, type ProgramSet } from '@/domain/programSet';
+import type { ProgramSet } from '@/domain/programSet';
 import { applyDraft, findDraftSlot, type WizardDraft } from '@/domain/wizardDraft';
-import { useShowToast } from '@/hooks/overlay.store';
 import { useAction } from '@/hooks/useAction';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useUpdateSet } from '@/hooks/useProgramSets';
@@ -9,13 +8,16 @@ import { useRepositories } from '@/hooks/useRepositories';
 import { hasPreviousStep, type WizardState } from '../store/wizard.store';
 
 export type WizardExit = {
-  isDiscardOpen: boolean;
+  openPrompt: 'discard' | 'conflict' | null;
+  closePrompt: () => void;
   /** Goes to the previous page, or closes the wizard from its first page. */
   goBack: () => void;
   requestClose: () => void;
-  cancelClose: () => void;
+  /** Deletes the stored draft, which leavePage keeps. */
   closeWizard: () => void;
+  leavePage: () => void;
   finishProgram: () => void;
+  saveProgram: (draft: WizardDraft) => void;
 };
 
 /** The ways out of the wizard: Finish, Close, and the system's Back. */
@@ -26,13 +28,12 @@ export function useWizardExit(
 ): WizardExit {
   const { draft, hasUnsavedChanges } = wizard;
   const { drafts } = useRepositories();
-  const showToast = useShowToast();
   const updateSet = useUpdateSet(draft.setId);
   const deleteDraft = useAction(
     () => drafts.deleteDraft(draft.id),
     'Couldn’t remove the unfinished copy of this program.'
   );
-  const [isDiscardOpen, setIsDiscardOpen] = useState(false);
+  const [openPrompt, setOpenPrompt] = useState<WizardExit['openPrompt']>(null);
   const isAtEntryPage =
     draft.step === initialDraft.step && draft.bathIndex === initialDraft.bathIndex;
   const leavePage = useLeaveGuard(hasUnsavedChanges || !isAtEntryPage, goBack);
@@ -47,7 +48,7 @@ export function useWizardExit(
 
   function requestClose(): void {
     if (hasUnsavedChanges) {
-      setIsDiscardOpen(true);
+      setOpenPrompt('discard');
     } else {
       leavePage();
     }
@@ -58,28 +59,27 @@ export function useWizardExit(
     leavePage();
   }
 
-  function finishProgram(): void {
-    updateSet(
-      storedSet => applyDraft(storedSet, draft),
-      () => {
-        closeWizard();
-        if (findDraftSlot(set, draft) === null) {
-          showToast(
-            `Slot ${draft.slot} changed meanwhile, so this program is in slot ${
-              listFreeSlots(set)[0]
-            }.`
-          );
-        }
-      }
-    );
+  function saveProgram(finalDraft: WizardDraft): void {
+    updateSet(storedSet => applyDraft(storedSet, finalDraft), closeWizard);
   }
 
+  function finishProgram(): void {
+    if (findDraftSlot(set, draft) === null) {
+      setOpenPrompt('conflict');
+    } else {
+      saveProgram(draft);
+    }
+  }
+
+  const closePrompt = (): void => setOpenPrompt(null);
   return {
-    isDiscardOpen,
+    openPrompt,
+    closePrompt,
     goBack,
     requestClose,
-    cancelClose: () => setIsDiscardOpen(false),
     closeWizard,
+    leavePage,
     finishProgram,
+    saveProgram,
   };
 }

@@ -37,6 +37,9 @@ test('a replacement controller', async ({ app, checkScreen }) => {
   await app.pressText('Change model');
   await app.chooseModel('SP-75');
   await checkScreen('machine-10-change-model', 'Change to SP-75?');
+  await app.openApp('unlisted-model');
+  await app.connectToMachine('Washer 3');
+  await checkScreen('machine-11-unlisted-model', 'Unknown model ID 999 – choose model');
 });
 
 test('the Machines and History tabs', async ({ app, checkScreen }) => {
@@ -49,6 +52,8 @@ test('the Machines and History tabs', async ({ app, checkScreen }) => {
   await checkScreen('tabs-07-machine-record', /^\+150 since/);
   await app.pressButton('Machine actions');
   await checkScreen('tabs-08-machine-actions', 'Forget');
-  await app.pressText('Forget');
+  await app.pressText('Rename');
+  await checkScreen('tabs-10-machine-name', 'Name this machine');
+  await app.pressButton('Close', 'Machine actions', 'Forget');
   await checkScreen('tabs-09-forget', 'Forget “Washer 1”?');
 });

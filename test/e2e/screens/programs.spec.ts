@@ -46,6 +46,14 @@ test('the wizard’s pages', async ({ app, checkScreen }) => {
   await checkScreen('wizard-14-preset-review', /Dosing times are estimates/);
   await app.openApp();
   await checkScreen('wizard-15-draft-offer', /You left it unfinished/);
+  await app.pressText('Harbor View Hotel');
+  await app.pressButton(
+    'Actions for White sheets',
+    'Duplicate',
+    /^Continue “Program 11”/,
+    'Finish'
+  );
+  await checkScreen('wizard-16-draft-conflict', 'Slot 11 is now in use');
 });
 
 test('the Program editor', async ({ app, checkScreen }) => {
@@ -54,7 +62,9 @@ test('the Program editor', async ({ app, checkScreen }) => {
   await checkScreen('program-01-editor', 'Peak, for 8 min');
   await app.pressButton('Actions for bath 2');
   await checkScreen('program-02-bath-actions', 'Move up');
-  await app.pressButton('Close', 'Back', 'Back');
+  await app.pressButton('Delete');
+  await checkScreen('program-08-delete-bath', 'Delete “Wash”?');
+  await app.pressButton('Cancel', 'Back', 'Back');
   await app.pressText('Station 12 Fire Hall', 'Rinse and spin');
   await checkScreen('program-03-one-bath', 'Cold rinse');
   await app.pressButton('Back', 'Back');

@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
 import { StatusLayout } from '@/components/common/StatusView';
@@ -23,8 +24,16 @@ export function ConnectPage({ navigation, route }: PageProps<'Connect'>): ReactE
     [navigation, cancelConnecting]
   );
 
+  /** Replaces this page, which an import may be covering, and closes an earlier Machine page. */
   function openMachine(): void {
-    navigation.replace('Machine', route.params);
+    navigation.dispatch(state => {
+      const routes = state.routes
+        .filter(other => other.name !== 'Machine')
+        .map(other =>
+          other.key === route.key ? { name: 'Machine', params: route.params } : other
+        );
+      return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+    });
   }
 
   function selectAdapter(adapter: Adapter, name: string): void {

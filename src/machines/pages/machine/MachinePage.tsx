@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
 import { SectionTitle } from '@/components/common/SectionTitle';
@@ -22,15 +23,16 @@ export function MachinePage({ navigation, route }: PageProps<'Machine'>): ReactE
   const disconnectMachine = useConnectionStore(state => state.disconnectMachine);
   const connectToAdapter = useConnect();
   const { logs } = useDeviceRecord(machine.adapter.deviceId);
+  const isFocused = useIsFocused();
   const { setId } = route.params;
 
   // Transfer to machine continues to the review as soon as the model is known.
   useEffect(() => {
-    if (setId && machine.model) {
+    if (isFocused && setId && machine.model) {
       navigation.setParams({ setId: undefined });
       navigation.navigate('WriteReview', { setId });
     }
-  }, [navigation, setId, machine.model]);
+  }, [navigation, isFocused, setId, machine.model]);
 
   function handleDisconnect(): void {
     navigation.goBack();

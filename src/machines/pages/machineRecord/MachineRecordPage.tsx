@@ -29,7 +29,12 @@ export function MachineRecordPage({ navigation, route }: PageProps<'MachineRecor
     return (
       <Page>
         <Header title="Machine" />
-        <StatusView icon="trash-outline" tone="neutral" title="This machine was forgotten" />
+        <StatusView
+          icon="trash-outline"
+          tone="neutral"
+          title="This machine was forgotten"
+          message="Connect to it to start a new record."
+        />
       </Page>
     );
   }

@@ -32,7 +32,12 @@ function ProgramEditor({ set, programId }: { set: ProgramSet; programId: string 
     return (
       <Page>
         <Header title="Program" subtitle={set.name} />
-        <StatusView icon="trash-outline" tone="neutral" title="This program was deleted" />
+        <StatusView
+          icon="trash-outline"
+          tone="neutral"
+          title="This program was deleted"
+          message="Go back to its set."
+        />
       </Page>
     );
   }

@@ -21,6 +21,7 @@ import { LevelStep } from './steps/LevelStep';
 import { ReviewStep } from './steps/ReviewStep';
 import type { StepProps } from './steps/stepProps';
 import { TemperatureStep } from './steps/TemperatureStep';
+import { DraftConflictSheet } from './ui/DraftConflictSheet';
 import { WizardBottomBar } from './ui/WizardBottomBar';
 import { WizardHeader } from './ui/WizardHeader';
 
@@ -83,11 +84,12 @@ function Wizard({
         firstError={issues.find(isError)}
         hasInvalidField={hasInvalidField}
       />
-      {exit.isDiscardOpen && (
+      {exit.openPrompt === 'conflict' && <DraftConflictSheet set={set} draft={draft} exit={exit} />}
+      {exit.openPrompt === 'discard' && (
         <DiscardDialog
           message={`Your changes to “${draft.name}” have not been saved.`}
           onDiscard={exit.closeWizard}
-          onCancel={exit.cancelClose}
+          onCancel={exit.closePrompt}
         />
       )}
     </Page>

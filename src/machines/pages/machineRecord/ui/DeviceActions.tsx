@@ -7,11 +7,16 @@ import { getDeviceName, type Device } from '@/domain/device';
 import { MAX_DEVICE_LABEL_LENGTH } from '@/domain/limits';
 import { useAction } from '@/hooks/useAction';
 import { useRepositories } from '@/hooks/useRepositories';
+import { isConnected } from '../../../store/connection.store';
+import { useConnectionStore } from '../../../store/machineStores';
 
 type DeviceActionsProps = { device: Device; onForgotten: () => void; onClose: () => void };
 
 export function DeviceActions({ device, onForgotten, onClose }: DeviceActionsProps): ReactElement {
   const { devices, snapshots } = useRepositories();
+  const isInUse = useConnectionStore(
+    state => isConnected(state.connection) && state.machine?.adapter.deviceId === device.id
+  );
   const [view, setView] = useState<'menu' | 'rename' | 'forget'>('menu');
   const saveLabel = useAction((label: string) =>
     devices.updateDevice(device.id, { label: label || null })
@@ -62,6 +67,7 @@ export function DeviceActions({ device, onForgotten, onClose }: DeviceActionsPro
             tone="danger"
             icon="trash-outline"
             title="Forget"
+            disabledReason={isInUse ? 'Disconnect from it first' : null}
             onPress={() => setView('forget')}
           />
         </ActionSheet>

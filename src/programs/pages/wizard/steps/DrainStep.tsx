@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { RowCard } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
 import { NumberRow } from '@/components/common/NumberRow';
 import { OptionTiles } from '@/components/common/OptionTiles';
 import { PageContent } from '@/components/layout/Page';
-import { isSpinDrain } from '@/domain/bath';
+import { isSpinDrain, type DrainType } from '@/domain/bath';
 import { createDrain } from '@/domain/editing/editBaths';
 import { RANGES } from '@/domain/limits';
 import { COMMON_UNITS } from '@/domain/units';
@@ -14,6 +14,15 @@ import { SpeedRow } from '../ui/SpeedRow';
 import type { StepProps } from './stepProps';
 
 export function DrainStep({ wizard, bath, model, issueNotices }: StepProps): ReactElement {
+  const [initialBath] = useState(bath);
+
+  /** Returning to the drain type that the page opened with restores its spin. */
+  function selectDrainType(drainType: DrainType): void {
+    wizard.updateCurrentBath(
+      drainType === initialBath.drainType ? initialBath : createDrain(drainType, model)
+    );
+  }
+
   return (
     <PageContent>
       <Question>How does this bath end?</Question>
@@ -21,7 +30,7 @@ export function DrainStep({ wizard, bath, model, issueNotices }: StepProps): Rea
         label="Drain type"
         options={DRAIN_TYPE_OPTIONS}
         selectedValue={bath.drainType}
-        onChange={drainType => wizard.updateCurrentBath(createDrain(drainType, model))}
+        onChange={selectDrainType}
       />
       {isSpinDrain(bath.drainType) && (
         <RowCard key={bath.drainType}>

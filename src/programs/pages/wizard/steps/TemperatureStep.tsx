@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { PageContent } from '@/components/layout/Page';
 import { RANGES } from '@/domain/limits';
-import { UNITS } from '@/domain/units';
+import { getHeatingUnit } from '@/domain/units';
 import { useSettings } from '@/hooks/useSettings';
 import { NumberCard } from '../ui/NumberCard';
 import { Question } from '../ui/Question';
@@ -24,7 +24,7 @@ export function TemperatureStep({ wizard, bath, issueNotices }: StepProps): Reac
         label="Temperature"
         value={bath.tempC}
         range={RANGES.tempC}
-        unit={UNITS[unitSystem].temperature}
+        unit={getHeatingUnit(unitSystem)}
         step={1}
         presets={TEMPERATURE_PRESETS}
         illustration={<TemperatureGauge tempC={bath.tempC} />}

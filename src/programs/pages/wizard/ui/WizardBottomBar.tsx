@@ -32,8 +32,9 @@ export function WizardBottomBar({
 
   if (wizard.draft.step === 'review') {
     const isProgramFull = wizard.draft.baths.length === MAX_BATH_COUNT;
+    // The key remounts the bar, so that a double tap on the last Next cannot press Finish.
     return (
-      <BottomBar hint={errorHint ?? (isProgramFull ? PROGRAM_FULL_MESSAGE : null)}>
+      <BottomBar key="review" hint={errorHint ?? (isProgramFull ? PROGRAM_FULL_MESSAGE : null)}>
         {backIconButton}
         <Button
           variant="secondary"
