@@ -4,6 +4,9 @@ import { test } from './support/fixtures';
 // The button is held for this long in each of the two clicks.
 const DOUBLE_TAP = { delay: 60 };
 
+// A sheet then opens at its final position.
+test.use({ reducedMotion: 'reduce' });
+
 test('a double tap on Skip backup does not confirm the review', async ({ app }) => {
   await app.openApp('sample-sets', 'fast-link');
   await app.startTransfer('Harbor View Hotel', 'Washer 1');
@@ -22,7 +25,9 @@ test('a double tap on Continue does not confirm the pump setup', async ({ app })
   await app.openApp('sample-sets');
   await app.pressText('Station 12 Fire Hall', 'Add from templates', 'Select all');
 
-  await app.getControl('button', 'Continue').dblclick(DOUBLE_TAP);
+  await app
+    .getControl('button', 'Continue')
+    .dblclick({ ...DOUBLE_TAP, position: { x: 300, y: 26 } });
 
   await expect(app.getText('Is this the pump setup?')).toBeVisible();
 });

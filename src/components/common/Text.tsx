@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { TEXT_STYLES, type ColorName, type TextVariant } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 
@@ -14,20 +14,18 @@ type TextProps = NativeTextProps & {
   isCompact?: boolean;
 };
 
-export function Text({
-  variant = 'body',
-  color,
-  isCompact,
-  style,
-  ...props
-}: TextProps): ReactElement {
-  const colors = useColors();
-  const defaultColor = variant === 'caption' ? 'textMuted' : 'text';
-  return (
-    <NativeText
-      maxFontSizeMultiplier={isCompact ? COMPACT_FONT_SCALE : MAX_FONT_SCALE}
-      style={[TEXT_STYLES[variant], { color: colors[color ?? defaultColor] }, style]}
-      {...props}
-    />
-  );
-}
+export const Text = memo(
+  ({ variant = 'body', color, isCompact, style, ...props }: TextProps): ReactElement => {
+    const colors = useColors();
+    const defaultColor = variant === 'caption' ? 'textMuted' : 'text';
+    return (
+      <NativeText
+        maxFontSizeMultiplier={isCompact ? COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+        style={[styles[variant], { color: colors[color ?? defaultColor] }, style]}
+        {...props}
+      />
+    );
+  }
+);
+
+const styles = StyleSheet.create(TEXT_STYLES);
