@@ -64,7 +64,7 @@ export function ChangeReview({
         {...PAGE_SCROLL_PROPS}
         data={plan.slots}
         keyExtractor={slotPlan => String(slotPlan.slot)}
-        initialNumToRender={5}
+        initialNumToRender={2}
         ListHeaderComponent={
           <View className="gap-3 pb-3">
             <ReviewNotices set={set} plan={plan} backupName={backupName} />

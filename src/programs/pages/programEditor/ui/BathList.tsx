@@ -99,7 +99,7 @@ export function BathList({
     <>
       <ReorderableList
         items={baths}
-        initialRowCount={3}
+        initialRowCount={2}
         renderRow={renderRow}
         onMove={(fromIndex, toIndex) =>
           updateBaths(storedBaths => moveBath(storedBaths, fromIndex, toIndex))

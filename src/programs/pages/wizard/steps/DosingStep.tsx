@@ -68,7 +68,7 @@ export function DosingStep({
   return (
     <ReorderableList
       items={enabledSteps}
-      initialRowCount={3}
+      initialRowCount={2}
       rowGap={8}
       renderRow={row => (
         <Card key={row.item.channel} className="">

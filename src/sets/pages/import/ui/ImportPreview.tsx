@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { Card, CardSegment, RowCard } from '@/components/common/Card';
 import { IconTile } from '@/components/common/IconTile';
@@ -26,7 +26,10 @@ export function ImportPreview({
 }: Extract<ImportResult, { isValid: true }>): ReactElement {
   const { programs, channelAssignments } = content;
   const uniqueName = createUniqueSetName(content.name, useSetIndex().data ?? []);
-  const invalidCount = programs.filter(program => !isProgramValid(program, content)).length;
+  const invalidCount = useMemo(
+    () => content.programs.filter(program => !isProgramValid(program, content)).length,
+    [content]
+  );
 
   // The chemicals follow the programs, so they can wait for the second frame.
   const isFooterShown = useDeferredValue(channelAssignments.length > 0, false);
@@ -80,7 +83,7 @@ export function ImportPreview({
     <FlatList
       {...PAGE_SCROLL_PROPS}
       data={programs}
-      initialNumToRender={7}
+      initialNumToRender={4}
       windowSize={3}
       ListHeaderComponent={header}
       ListFooterComponent={isFooterShown ? footer : null}

@@ -36,7 +36,7 @@ export function SlotList({ set }: { set: ProgramSet }): ReactElement {
     <>
       <ReorderableList
         items={slotPrograms}
-        initialRowCount={7}
+        initialRowCount={4}
         renderRow={renderRow}
         onMove={handleMove}
         header={<SetOverview set={set} />}
