@@ -68,7 +68,7 @@ export function DosingStep({
   return (
     <ReorderableList
       items={enabledSteps}
-      initialRowCount={2}
+      initialRowCount={3}
       rowGap={8}
       renderRow={row => (
         <Card key={row.item.channel} className="">
