@@ -6,6 +6,8 @@ import { NumberBox, NumberMessage, StepButton } from './NumberBox';
 import { Text } from './Text';
 
 const MIN_LABEL_WIDTH = 88;
+const CONTROLS_WIDTH = 194;
+const WIDE_CONTROLS_WIDTH = 244;
 
 type NumberRowProps = NumberInputOptions & {
   step: number;
@@ -19,7 +21,8 @@ type NumberRowProps = NumberInputOptions & {
 export function NumberRow({ step, detail, badge, ...options }: NumberRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const input = useNumberInput(options);
-  const controlsWidth = (options.unit.symbol.length > 3 ? 244 : 200) * fontScale;
+  const hasLongUnit = options.unit.symbol.length > 3;
+  const controlsWidth = (hasLongUnit ? WIDE_CONTROLS_WIDTH : CONTROLS_WIDTH) * fontScale;
   return (
     <View className="gap-1.5 px-4 py-3">
       <View className="flex-row flex-wrap items-center gap-2">

@@ -5,7 +5,7 @@ import { LoadingView } from '@/components/common/StatusView';
 import { StorageErrorView } from '@/components/common/StorageErrorView';
 import { BrandMark } from '@/components/laundry/BrandMark';
 import { Header } from '@/components/layout/Header';
-import { Page } from '@/components/layout/Page';
+import { Page, PageContent } from '@/components/layout/Page';
 import { formatCount } from '@/domain/format/quantities';
 import { createProgramSet } from '@/domain/programSet';
 import { useAddSet, useSetIndex } from '@/hooks/useProgramSets';
@@ -53,7 +53,9 @@ export function SetsListPage(): ReactElement {
       />
       {index.isPending && <LoadingView />}
       {index.isError && (
-        <StorageErrorView title="Your sets can’t be listed" onRetry={index.refetch} />
+        <PageContent>
+          <StorageErrorView title="Your sets can’t be listed" onRetry={index.refetch} />
+        </PageContent>
       )}
       {index.isSuccess && entries.length === 0 && (
         <NoSetsView onCreate={openCreateSheet} onImport={pickSetFile} />

@@ -9,6 +9,7 @@ import type { MachineModel } from '@/domain/machineModels';
 import { isEditable } from '@/domain/program';
 import { diffPrograms } from '@/domain/programDiff';
 import type { ProgramSet } from '@/domain/programSet';
+import { useIsNarrowScreen } from '@/hooks/useScreenMetrics';
 import { useSettings } from '@/hooks/useSettings';
 
 const COLLAPSED_CHANGE_COUNT = 5;
@@ -27,6 +28,7 @@ export function FieldChangeList({
   model,
 }: FieldChangeListProps): ReactElement {
   const { unitSystem } = useSettings();
+  const isNarrowScreen = useIsNarrowScreen();
   const [isExpanded, setIsExpanded] = useState(false);
   const changes = useMemo(() => {
     const oldProgram = parseRecord(machineRecord, model);
@@ -40,7 +42,7 @@ export function FieldChangeList({
   const visibleChanges = isExpanded ? changes : changes.slice(0, COLLAPSED_CHANGE_COUNT);
 
   return (
-    <View className="gap-2 pb-3 pl-16 pr-4">
+    <View className={`gap-2 pb-3 pr-4 ${isNarrowScreen ? 'pl-4' : 'pl-16'}`}>
       {visibleChanges.map((change, index) => (
         <ChangeLine key={index} {...change} />
       ))}
