@@ -6,8 +6,8 @@ import { NumberBox, NumberMessage, StepButton } from './NumberBox';
 import { Text } from './Text';
 
 const MIN_LABEL_WIDTH = 88;
-const CONTROLS_WIDTH = 194;
-const WIDE_CONTROLS_WIDTH = 244;
+const CONTROLS_WIDTH = 192;
+const WIDE_CONTROLS_WIDTH = 228;
 
 type NumberRowProps = NumberInputOptions & {
   step: number;

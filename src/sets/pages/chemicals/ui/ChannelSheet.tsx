@@ -86,7 +86,7 @@ export function ChannelSheet({ set, channel, onClose }: ChannelSheetProps): Reac
         <NumberRow
           isOptional
           label="Pump flow"
-          detail="Empty if not measured"
+          detail="Optional"
           value={flowRateMlPerMin ?? 0}
           range={{ ...RANGES.flowRateMlPerMin, min: 0 }}
           unit={UNITS[unitSystem].flowRate}
