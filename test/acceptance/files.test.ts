@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createController } from '../../dev/samples/sampleMachines';
 import { createProgramsFixture, createSetFixture } from '../support/fixtures';
 import {
+  advanceTime,
   launchApp,
   openFileWithApp,
   pressControl,
@@ -123,6 +124,17 @@ test.each([
 
   expect(screen.getByText("This file can't be imported")).toBeVisible();
   expect(phone.memoryStorage.values.size).toBe(0);
+});
+
+test('a file opened while connecting keeps its preview above the Machine page', async () => {
+  const phone = await renderApp();
+  await pressControl('Connect', 'Washer 1');
+  await openFileWithApp(phone, createIncomingFile(HOTEL_BYTES));
+  await advanceTime(1000);
+
+  await pressControl('Import as new', 'Back');
+
+  expect(screen.getByText('Write set')).toBeVisible();
 });
 
 test('an oversized file is refused after one byte more than the limit', async () => {
